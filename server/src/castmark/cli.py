@@ -4,11 +4,14 @@ import json
 import sys
 
 import typer
+import uvicorn
 from sqlalchemy.exc import OperationalError
 
 from castmark.database import describe_database_error
 from castmark.errors import OperatorError
 from castmark.main import create_app
+from castmark.provisioning import migrate_database
+from castmark.settings import Settings
 
 cli = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
 
@@ -16,6 +19,19 @@ cli = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_
 @cli.callback()
 def describe_cli() -> None:
     """Operate the Castmark server. DATABASE_URL is the address of its PostgreSQL database."""
+
+
+@cli.command("serve")
+def serve_api(host: str = "127.0.0.1", port: int = 8000) -> None:
+    """Serve the HTTP API."""
+    # The access log is disabled because it records client addresses.
+    uvicorn.run(create_app(), host=host, port=port, access_log=False)
+
+
+@cli.command("migrate")
+def apply_migrations() -> None:
+    """Upgrade the database to the current schema."""
+    migrate_database(Settings().database_url)
 
 
 @cli.command("openapi")
