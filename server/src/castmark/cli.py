@@ -7,6 +7,7 @@ import typer
 import uvicorn
 from sqlalchemy.exc import OperationalError
 
+from castmark.catalog.commands import catalog_cli
 from castmark.database import describe_database_error
 from castmark.errors import OperatorError
 from castmark.main import create_app
@@ -14,6 +15,7 @@ from castmark.provisioning import migrate_database
 from castmark.settings import Settings
 
 cli = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
+cli.add_typer(catalog_cli, name="catalog")
 
 
 @cli.callback()
