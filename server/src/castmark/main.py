@@ -9,6 +9,8 @@ from fastapi import FastAPI
 from castmark import health
 from castmark.catalog.router import router as catalog_router
 from castmark.database import create_database_engine
+from castmark.exchange_rates.router import router as exchange_rates_router
+from castmark.sales.router import router as prices_router
 from castmark.settings import Settings
 
 
@@ -29,4 +31,6 @@ def create_app(settings: Settings | None = None) -> FastAPI:
     app.state.settings = settings or Settings()
     app.include_router(health.router)
     app.include_router(catalog_router)
+    app.include_router(prices_router)
+    app.include_router(exchange_rates_router)
     return app
