@@ -10,6 +10,7 @@ from castmark import health
 from castmark.catalog.router import router as catalog_router
 from castmark.database import create_database_engine
 from castmark.exchange_rates.router import router as exchange_rates_router
+from castmark.identification.router import router as identification_router
 from castmark.sales.router import router as prices_router
 from castmark.settings import Settings
 
@@ -33,4 +34,5 @@ def create_app(settings: Settings | None = None) -> FastAPI:
     app.include_router(catalog_router)
     app.include_router(prices_router)
     app.include_router(exchange_rates_router)
+    app.include_router(identification_router)
     return app
