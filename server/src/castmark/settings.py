@@ -8,6 +8,10 @@ from pydantic_settings import BaseSettings
 
 class Settings(BaseSettings):
     database_url: str = "postgresql:///castmark"
+    wiki_api_url: HttpUrl = HttpUrl("https://hotwheels.fandom.com/api.php")
+    wiki_image_base_url: HttpUrl = HttpUrl("https://static.wikia.nocookie.net/hotwheels/images")
+    # MediaWiki asks that the User-Agent include the operator's contact address.
+    wiki_user_agent: str = "Castmark/1.0 (catalog download)"
     # Scans that run at once, and the ONNX Runtime threads that one scan can use.
     identify_concurrency: PositiveInt = 1
     identify_thread_count: PositiveInt = 2
