@@ -17,7 +17,7 @@ from castmark.sales.storage import SaleRecord, merge_sales
 SAMPLE_ID_PREFIX = "sample-"
 RECENT_YEAR_COUNT = 4
 # Shorter than the 180-day price window, so that no sale expires while the server is running.
-SPAN_DAYS = 170
+SPAN_DAYS = 160
 
 SALE_COUNTS_BY_TOY_NUMBER: dict[str | None, dict[Condition, int]] = {
     "HKG12": {"carded": 2, "loose": 5},
@@ -81,8 +81,8 @@ def _generate_sales(release: ReleaseRow, today: date) -> Iterator[SaleRecord]:
 
 def _generate_dates(random: Random, sale_count: int, today: date) -> list[date]:
     """Spread `sale_count` dates almost evenly over the SPAN_DAYS before `today`."""
-    interval_days = SPAN_DAYS // sale_count
-    offset_days = random.randrange(interval_days // 2)
+    interval_days = SPAN_DAYS // max(sale_count - 1, 1)
+    offset_days = random.randrange(5)
     return [
         today - timedelta(days=offset_days + index * interval_days + random.randint(1, 4))
         for index in range(sale_count)
