@@ -21,6 +21,7 @@ _MARKER_TEXTS = {
     "WM": "Walmart Exclusive",
 }
 _LINE_BREAK = re.compile(r"</?br\b[^>]*>", re.IGNORECASE)
+_HTML_TAG = re.compile(r"</?[a-z][^<>]*>", re.IGNORECASE)
 _FILE_NAMESPACE = re.compile(r"\s*(?:File|Image)\s*:", re.IGNORECASE)
 _DIRECTION_MARKS = re.compile(r"[\u200e\u200f\u202a-\u202e]")
 
@@ -33,7 +34,10 @@ def render_text(wikitext: str) -> str:
     parsed = wikitextparser.parse(_LINE_BREAK.sub("&#10;", wikitext))
     for footnote in reversed(parsed.get_tags("ref")):
         del footnote[:]
-    text = parsed.plain_text(replace_templates=_render_marker)
+    # wikitextparser's own tag removal raises AttributeError on some malformed tags.
+    text = _HTML_TAG.sub(
+        "", parsed.plain_text(replace_templates=_render_marker, replace_tags=False)
+    )
     lines = (" ".join(line.split()) for line in text.splitlines())
     return "\n".join(line for line in lines if line)
 
