@@ -23,3 +23,6 @@ ColorFamily = Literal[
     "white",
     "other",
 ]
+
+LINE_BY_CHASE_KIND: dict[ChaseKind, Line] = {"TH": "treasureHunt", "STH": "superTreasureHunt"}
+CHASE_KIND_BY_LINE = {line: kind for kind, line in LINE_BY_CHASE_KIND.items()}
