@@ -7,7 +7,8 @@ from tempfile import TemporaryDirectory
 
 import httpx
 
-from castmark.catalog.snapshot import CASTING_PAGE, YEAR_LIST_PAGE, Snapshot, write_snapshot
+from castmark.catalog.completeness import check_snapshot_files
+from castmark.catalog.snapshot import Snapshot, write_snapshot
 from castmark.catalog.wiki.client import BATCH_SIZE, WikiClient, WikiPage
 from castmark.catalog.wiki.pages import (
     INFOBOX_TEMPLATE_NAME,
@@ -41,7 +42,7 @@ def download_snapshot(
         # Created first, so that an unwritable `output_directory` fails before any request.
         with TemporaryDirectory(prefix=".download-", dir=output_directory) as staging_directory:
             snapshot = _fetch_snapshot(Settings(), report_progress, transport)
-            _validate_snapshot(snapshot)
+            check_snapshot_files(snapshot)
             write_snapshot(snapshot, Path(staging_directory))
             for path in sorted(Path(staging_directory).iterdir()):
                 path.replace(output_directory / path.name)
@@ -90,11 +91,3 @@ def _append_page(snapshot: Snapshot, page: WikiPage, image_base_url: str) -> Non
     elif rows := parse_casting_rows(page, image_base_url):
         snapshot.castings.append(parse_casting(page))
         snapshot.rows.extend(rows)
-
-
-def _validate_snapshot(snapshot: Snapshot) -> None:
-    for page_kind in (CASTING_PAGE, YEAR_LIST_PAGE):
-        if not any(row.page_kind == page_kind for row in snapshot.rows):
-            raise OperatorError(
-                f"the wiki returned no rows with page_kind {page_kind}. Check WIKI_API_URL."
-            )
