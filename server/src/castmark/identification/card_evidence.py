@@ -1,0 +1,116 @@
+"""What a card's text and color say about a release, apart from its casting name."""
+
+import re
+from collections.abc import Mapping, Sequence
+from dataclasses import dataclass
+
+from rapidfuzz import fuzz
+from rapidfuzz.distance import Levenshtein
+
+from castmark.catalog.schemas import Release
+from castmark.catalog.types import ColorFamily
+from castmark.identification import codes
+from castmark.identification.brands import shows_hot_wheels_mark, shows_other_brand
+from castmark.identification.names import NameIndex, NameMatch, create_match_key
+from castmark.identification.text_line import TextLine
+
+COLLECTOR_NUMBER_SCORE = 12
+# International cards print another total than the catalog's: 003/172 for 003/196.
+COLLECTOR_NUMBER_WITHOUT_TOTAL_SCORE = 6
+SIMILAR_TOY_NUMBER_SCORE = 4
+SERIES_NAME_SCORE = 3
+SERIES_POSITION_SCORE = 2.5
+YEAR_SCORE = 1.5
+PREMIUM_SCORE = 2
+COLOR_SCORE = 1.4
+
+# A smaller total is that of a series, not of a year's collector numbers.
+MIN_COLLECTOR_TOTAL = 50
+LAST_YEAR_WITHOUT_TOTAL = 2010
+MIN_SERIES_KEY_LENGTH = 5
+MIN_SERIES_RATIO = 82
+
+_SERIES_SEPARATOR_PATTERN = re.compile(r":| - |\d+/\d+")
+_PREMIUM_PATTERN = re.compile(r"PREMIU|REAL ?RIDERS|METAL ?/ ?METAL")
+
+
+@dataclass(frozen=True)
+class CardEvidence:
+    name_by_casting_id: Mapping[str, NameMatch]
+    toy_numbers: Sequence[codes.ToyNumberReading]
+    fractions: set[tuple[int, int]]
+    bare_numbers: set[int]
+    years: set[int]
+    line_keys: set[str]
+    is_premium: bool
+    has_hot_wheels_mark: bool
+    has_other_brand: bool
+
+
+def collect_card_evidence(names: NameIndex, lines: Sequence[TextLine]) -> CardEvidence:
+    texts = [line.text for line in lines]
+    return CardEvidence(
+        name_by_casting_id=names.match_lines(lines),
+        toy_numbers=list(codes.find_toy_numbers(lines)),
+        fractions={fraction for text in texts for fraction in codes.find_fractions(text)},
+        bare_numbers={number for text in texts for number in codes.find_bare_numbers(text)},
+        years={year for text in texts for year in codes.find_years(text)},
+        line_keys={create_match_key(text) for text in texts},
+        is_premium=any(_PREMIUM_PATTERN.search(text) for text in texts),
+        has_hot_wheels_mark=shows_hot_wheels_mark(lines),
+        has_other_brand=shows_other_brand(lines),
+    )
+
+
+def score_release(
+    release: Release, evidence: CardEvidence, color_weights: Mapping[ColorFamily, float]
+) -> float:
+    return (
+        score_collector_number(release, evidence)
+        + SIMILAR_TOY_NUMBER_SCORE * _has_similar_toy_number(release, evidence)
+        + SERIES_NAME_SCORE * has_series_name(release, evidence)
+        + SERIES_POSITION_SCORE * has_series_position(release, evidence)
+        + YEAR_SCORE * (release.year in evidence.years)
+        + PREMIUM_SCORE * (evidence.is_premium and release.line == "premium")
+        + COLOR_SCORE * color_weights.get(release.color_family, 0)
+    )
+
+
+def score_collector_number(release: Release, evidence: CardEvidence) -> float:
+    number_text, _, total_text = (release.collector_number or "").partition("/")
+    if not number_text.isdecimal():
+        return 0
+    totals = {
+        str(total)
+        for number, total in evidence.fractions
+        if number == int(number_text) and total >= MIN_COLLECTOR_TOTAL
+    }
+    if total_text in totals:
+        return COLLECTOR_NUMBER_SCORE
+    is_read = bool(totals) or int(number_text) in evidence.bare_numbers
+    if is_read and release.year <= LAST_YEAR_WITHOUT_TOTAL:
+        return COLLECTOR_NUMBER_WITHOUT_TOTAL_SCORE
+    return 0
+
+
+def has_series_name(release: Release, evidence: CardEvidence) -> bool:
+    """Return whether a line names the series, or either part of "HW Race: Track Aces"."""
+    keys = map(create_match_key, _SERIES_SEPARATOR_PATTERN.split(release.series or ""))
+    return any(
+        fuzz.ratio(key, line_key) >= MIN_SERIES_RATIO
+        for key in keys
+        if len(key) >= MIN_SERIES_KEY_LENGTH
+        for line_key in evidence.line_keys
+    )
+
+
+def has_series_position(release: Release, evidence: CardEvidence) -> bool:
+    return bool(codes.find_fractions(release.series or "") & evidence.fractions)
+
+
+def _has_similar_toy_number(release: Release, evidence: CardEvidence) -> bool:
+    return any(
+        Levenshtein.distance(reading.toy_number, release.toy_number or "") <= 1
+        for reading in evidence.toy_numbers
+        if reading.has_suffix
+    )

@@ -1,0 +1,163 @@
+"""Ranking of releases by the evidence on a card."""
+
+from collections.abc import Mapping
+
+from castmark.catalog.schemas import Release
+from castmark.catalog.types import ColorFamily
+from castmark.identification.card_evidence import (
+    COLLECTOR_NUMBER_SCORE,
+    CardEvidence,
+    has_series_name,
+    has_series_position,
+    score_collector_number,
+    score_release,
+)
+from castmark.identification.catalog_index import CatalogIndex
+from castmark.identification.codes import ToyNumberReading
+from castmark.identification.matches import Match, select_best_castings, sort_matches
+
+# Nearly every toy number has a valid neighbor one character away, so one weak character is enough
+# to require the casting name as confirmation.
+CONCLUSIVE_CONFIDENCE = 0.9
+MIN_UNCONTRADICTED_CONFIDENCE = 0.75
+# A number that more castings share is that of an assortment, not of a multipack.
+MAX_PACK_CASTING_COUNT = 10
+# Printed on every mainline card. The catalog also lists L2593 as the toy number of one release.
+MAINLINE_ASSORTMENT_NUMBERS = ("L2593", "C4982")
+
+CLOSE_SIMILARITY = 0.8
+EXACT_SIMILARITY = 0.92
+# Shorter names (Mario, Taxi) also occur in card art and on the cars themselves.
+MIN_DISTINCT_NAME_LENGTH = 6
+MIN_LONG_NAME_LENGTH = 9
+
+
+def rank_card(
+    index: CatalogIndex, evidence: CardEvidence, color_weights: Mapping[ColorFamily, float]
+) -> list[Match]:
+    """Return the matching releases, best first. `color_weights` are between 0 and 1."""
+    if numbered_releases := _find_numbered_releases(index, evidence):
+        return _rank_numbered_releases(index, numbered_releases, evidence, color_weights)
+    if evidence.has_other_brand:
+        return []
+    matches = [
+        _match_release(release, evidence, color_weights)
+        for casting_id in dict.fromkeys(
+            [*_list_named_castings(index, evidence), *_list_numbered_castings(index, evidence)]
+        )
+        for release in index.releases_by_casting_id[casting_id]
+    ]
+    return sort_matches(select_best_castings(matches))
+
+
+def is_conclusive(index: CatalogIndex, reading: ToyNumberReading) -> bool:
+    """Return whether `reading` identifies the card without any other text."""
+    return reading.confidence >= CONCLUSIVE_CONFIDENCE and _is_product_number(index, reading)
+
+
+def _is_product_number(index: CatalogIndex, reading: ToyNumberReading) -> bool:
+    return (
+        reading.has_suffix
+        and reading.toy_number not in MAINLINE_ASSORTMENT_NUMBERS
+        and 1 <= _count_castings(index, reading) <= MAX_PACK_CASTING_COUNT
+    )
+
+
+def _is_clear_modern_number(index: CatalogIndex, reading: ToyNumberReading) -> bool:
+    """Unlike the older formats, AAA99 does not resemble a postal code or a year."""
+    return (
+        reading.toy_number[:3].isalpha()
+        and reading.confidence >= CONCLUSIVE_CONFIDENCE
+        and _count_castings(index, reading) == 1
+    )
+
+
+def _count_castings(index: CatalogIndex, reading: ToyNumberReading) -> int:
+    releases = index.releases_by_toy_number.get(reading.toy_number, [])
+    return len({release.casting_id for release in releases})
+
+
+def _find_numbered_releases(index: CatalogIndex, evidence: CardEvidence) -> list[Release]:
+    """Return the releases of the most credible toy number, or none."""
+    readings = sorted(
+        evidence.toy_numbers, key=lambda reading: (-reading.has_suffix, -reading.confidence)
+    )
+    named_casting_ids = _list_named_castings(index, evidence)
+    is_contradicted = bool(named_casting_ids) or evidence.has_other_brand
+    min_confidence = CONCLUSIVE_CONFIDENCE if is_contradicted else MIN_UNCONTRADICTED_CONFIDENCE
+    is_suffix_optional = evidence.has_hot_wheels_mark and not is_contradicted
+    for reading in readings:
+        releases = index.releases_by_toy_number.get(reading.toy_number, [])
+        if named := [release for release in releases if release.casting_id in named_casting_ids]:
+            return named
+        if reading.confidence >= min_confidence and _is_product_number(index, reading):
+            return releases
+        if is_suffix_optional and _is_clear_modern_number(index, reading):
+            return releases
+    return []
+
+
+def _rank_numbered_releases(
+    index: CatalogIndex,
+    releases: list[Release],
+    evidence: CardEvidence,
+    color_weights: Mapping[ColorFamily, float],
+) -> list[Match]:
+    matches = sort_matches(
+        Match(release, "toyNumber", score_release(release, evidence, color_weights))
+        for release in releases
+    )
+    best = matches[0].release
+    return matches + sort_matches(
+        Match(sibling, "sameCasting", -abs(sibling.year - best.year))
+        for sibling in index.releases_by_casting_id[best.casting_id]
+        if sibling not in releases
+    )
+
+
+def _match_release(
+    release: Release, evidence: CardEvidence, color_weights: Mapping[ColorFamily, float]
+) -> Match:
+    name = evidence.name_by_casting_id.get(release.casting_id)
+    return Match(
+        release,
+        "collectorNumber" if score_collector_number(release, evidence) else "castingName",
+        max(0, name.score if name else 0) + score_release(release, evidence, color_weights),
+    )
+
+
+def _list_numbered_castings(index: CatalogIndex, evidence: CardEvidence) -> list[str]:
+    """Find castings by collector number and series, because the blister's edge can hide a name."""
+    return [
+        release.casting_id
+        for fraction in sorted(evidence.fractions)
+        for release in index.releases_by_collector_number.get(fraction, [])
+        if score_collector_number(release, evidence)
+        and (has_series_name(release, evidence) or has_series_position(release, evidence))
+    ]
+
+
+def _list_named_castings(index: CatalogIndex, evidence: CardEvidence) -> list[str]:
+    return [
+        casting_id
+        for casting_id in evidence.name_by_casting_id
+        if _is_credible_name(index, casting_id, evidence)
+    ]
+
+
+def _is_credible_name(index: CatalogIndex, casting_id: str, evidence: CardEvidence) -> bool:
+    """Require a closer and longer name, the less the rest of the card supports the casting."""
+    name = evidence.name_by_casting_id[casting_id]
+    releases = index.releases_by_casting_id[casting_id]
+    collector_score = max(score_collector_number(release, evidence) for release in releases)
+    if collector_score == COLLECTOR_NUMBER_SCORE:
+        return True
+    if name.similarity < CLOSE_SIMILARITY:
+        return False
+    is_exact = name.similarity >= EXACT_SIMILARITY
+    is_long = name.name_length >= MIN_LONG_NAME_LENGTH
+    if collector_score or any(has_series_name(release, evidence) for release in releases):
+        return is_exact or is_long
+    if evidence.has_hot_wheels_mark:
+        return is_long or (is_exact and name.name_length >= MIN_DISTINCT_NAME_LENGTH)
+    return is_exact and is_long

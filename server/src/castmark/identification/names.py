@@ -1,0 +1,145 @@
+"""Approximate matching of recognized lines with casting names."""
+
+import re
+from collections import defaultdict
+from collections.abc import Iterable, Iterator, Sequence
+from dataclasses import dataclass
+from itertools import combinations, permutations
+
+from rapidfuzz import process
+from rapidfuzz.distance import Indel
+
+from castmark.catalog.schemas import Casting
+from castmark.catalog.text import normalize_name
+from castmark.identification.geometry import Box
+from castmark.identification.text_line import TextLine
+
+# A match this weak counts only together with a number.
+MIN_SIMILARITY = 0.6
+MIN_LINE_CONFIDENCE = 0.7
+MIN_PHRASE_LENGTH = 3
+# A name within a longer line must be this long and this share of it. Prose contains short names.
+MIN_PARTIAL_PHRASE_LENGTH = 7
+MIN_PARTIAL_PHRASE_SHARE = 0.4
+# Scores are in units of one correctly read character.
+EDIT_PENALTY = 1.2
+UNUSED_CHARACTER_PENALTY = 0.3
+ALIAS_PENALTY = 0.5
+
+# Text on every card or base. Each resembles some casting's name: HOT WHEELS and Bot Wheels.
+_BOILERPLATE = (
+    "HOT WHEELS",
+    "WHEELS",
+    "MATTEL",
+    "GUARANTEED",
+    "FOR LIFE",
+    "SHOWDOWN",
+    "RACE!",
+    "TRACK",
+    "PREMIUM",
+    "TREASURE HUNT",
+)
+
+_CONFUSABLE_CHARACTERS = str.maketrans("oil", "011", " ")
+# The wiki tells castings of the same name apart with a suffix: "Cool-One (1976)".
+_QUALIFIER_PATTERN = re.compile(r"\s*\([^()]*\)$")
+_CENTURY_PATTERN = re.compile(r"^(?:19|20)(?=\d\d )")
+# Bases omit the make: "'70 Chevy Camaro RS" is cast as "'70 Camaro RS".
+_MAKE_PATTERN = re.compile(r"(?<=\d\d )(?:Chevy|Chevrolet|Ford|Dodge|Plymouth|Pontiac) (?=\w{5})")
+# A French translation, or the trademark and licensor marks of a base.
+_TRAILER_PATTERN = re.compile(r"(?<![\d/])/\s*[A-Z]{4}.*|\s?TM\b.*")
+
+
+@dataclass(frozen=True)
+class NameMatch:
+    score: float
+    similarity: float
+    name_length: int
+    box: Box
+
+
+@dataclass(frozen=True)
+class _Phrase:
+    key: str
+    unused_character_count: int
+    box: Box
+
+
+def create_match_key(text: str) -> str:
+    """Remove what OCR does not read reliably: spaces, punctuation, and O/0 and I/L/1."""
+    return _CENTURY_PATTERN.sub("", normalize_name(text)).translate(_CONFUSABLE_CHARACTERS)
+
+
+class NameIndex:
+    def __init__(self, castings: Iterable[Casting]) -> None:
+        self._penalties_by_key: dict[str, dict[str, float]] = defaultdict(dict)
+        for casting in castings:
+            aliases = [*casting.aliases, _MAKE_PATTERN.sub("", casting.name)]
+            for name in [*aliases, casting.name]:
+                penalty = 0 if name == casting.name else ALIAS_PENALTY
+                for spelling in (name, _QUALIFIER_PATTERN.sub("", name)):
+                    self._penalties_by_key[create_match_key(spelling)][casting.id] = penalty
+        self._keys = list(self._penalties_by_key)
+        self._boilerplate_keys = [create_match_key(text) for text in _BOILERPLATE]
+
+    def match_lines(self, lines: Sequence[TextLine]) -> dict[str, NameMatch]:
+        """Return the best match of each casting whose name resembles some of `lines`, by its id."""
+        matches: dict[str, NameMatch] = {}
+        for phrase in _list_phrases(lines):
+            for key, similarity in self._find_similar_keys(phrase.key):
+                for casting_id, penalty in self._penalties_by_key[key].items():
+                    score = _score_phrase(phrase, key, similarity) - penalty
+                    if casting_id not in matches or score > matches[casting_id].score:
+                        matches[casting_id] = NameMatch(score, similarity, len(key), phrase.box)
+        return matches
+
+    def _find_similar_keys(self, query: str) -> list[tuple[str, float]]:
+        """Return the keys that resemble `query` more than any boilerplate does."""
+        scorer = Indel.normalized_similarity
+        boilerplate_similarity = max(scorer(query, key) for key in self._boilerplate_keys)
+        results = process.extract(
+            query, self._keys, scorer=scorer, score_cutoff=MIN_SIMILARITY, limit=None
+        )
+        return [(key, score) for key, score, _ in results if score > boilerplate_similarity]
+
+
+def _score_phrase(phrase: _Phrase, key: str, similarity: float) -> float:
+    total_length = len(phrase.key) + len(key)
+    return (
+        total_length * similarity / 2
+        - EDIT_PENALTY * total_length * (1 - similarity)
+        - UNUSED_CHARACTER_PENALTY * phrase.unused_character_count
+    )
+
+
+def _list_phrases(lines: Sequence[TextLine]) -> Iterator[_Phrase]:
+    """Yield each text that can be a name: a line, a run of its words, or two adjacent lines."""
+    legible_lines = [line for line in lines if line.confidence >= MIN_LINE_CONFIDENCE]
+    for line in legible_lines:
+        yield from _list_word_runs(line)
+    for first, second in permutations(legible_lines, 2):
+        if _is_continuation(first.box, second.box):
+            text = _TRAILER_PATTERN.sub("", f"{first.text} {second.text}")
+            yield _Phrase(create_match_key(text), 0, first.box)
+
+
+def _list_word_runs(line: TextLine) -> Iterator[_Phrase]:
+    words = _TRAILER_PATTERN.sub("", line.text).split()
+    line_length = len(create_match_key(" ".join(words)))
+    min_partial_length = max(MIN_PARTIAL_PHRASE_LENGTH, MIN_PARTIAL_PHRASE_SHARE * line_length)
+    for start, end in combinations(range(len(words) + 1), 2):
+        key = create_match_key(" ".join(words[start:end]))
+        if len(key) >= (MIN_PHRASE_LENGTH if len(key) == line_length else min_partial_length):
+            yield _Phrase(key, line_length - len(key), line.box)
+
+
+def _is_continuation(first: Box, second: Box) -> bool:
+    """Return whether `second` has the size of `first` and is directly below it or after it."""
+    if not first.is_parallel_to(second.angle) or not 0.6 < second.height / first.height < 1.6:
+        return False
+    local = first.convert_to_local(second)
+    half_widths = (first.width + second.width) / 2
+    row_offset = local.center_y / first.height
+    if abs(row_offset) < 0.4:
+        return abs(local.center_x - half_widths) < 2 * first.height
+    return 0 < row_offset < 1.6 and abs(local.center_x) < half_widths / 2
