@@ -1,0 +1,70 @@
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { millisecondsInMinute } from 'date-fns/constants';
+import { useMemo } from 'react';
+
+import { useServices } from '../context/ServicesContext';
+import { summarizePrices, type PriceSummary } from '../domain/prices';
+import {
+  cacheSales,
+  loadCachedSales,
+} from '../services/database/priceRepository';
+import { logRecoverableError } from '../services/logging';
+import { queryRoots } from './queryClient';
+import { useCurrencySettings } from './useCurrency';
+import { useIsOnline } from './useDeviceState';
+
+const PRICES_STALE_TIME_MS = 10 * millisecondsInMinute;
+
+export interface Prices {
+  status: 'loading' | 'fresh' | 'offline' | 'failed';
+  /** The latest known prices. They are cached ones unless `status` is "fresh". */
+  summary: PriceSummary | null;
+  refetchPrices: () => void;
+}
+
+export function usePrices(releaseId: string): Prices {
+  const { api, database } = useServices();
+  const queryClient = useQueryClient();
+  const isOnline = useIsOnline();
+  const settings = useCurrencySettings();
+
+  const cacheQuery = useQuery({
+    queryKey: [queryRoots.prices, 'cache', releaseId],
+    queryFn: () => loadCachedSales(database, releaseId),
+    staleTime: 0,
+  });
+  const serverQuery = useQuery({
+    queryKey: [queryRoots.prices, 'server', releaseId],
+    async queryFn() {
+      const sales = await api.fetchSales(releaseId);
+      const entry = { releaseId, sales, fetchedAt: Date.now() };
+      await cacheSales(database, [entry]).catch(logRecoverableError);
+      queryClient.invalidateQueries({ queryKey: [queryRoots.garage] });
+      return entry;
+    },
+    networkMode: 'online',
+    staleTime: PRICES_STALE_TIME_MS,
+  });
+
+  const releaseSales = serverQuery.data ?? cacheQuery.data;
+  const summary = useMemo(
+    () =>
+      releaseSales && settings ? summarizePrices(releaseSales, settings) : null,
+    [releaseSales, settings],
+  );
+
+  function getStatus(): Prices['status'] {
+    if (cacheQuery.isPending || !settings) {
+      return 'loading';
+    }
+    if (!isOnline) {
+      return 'offline';
+    }
+    if (serverQuery.fetchStatus !== 'idle') {
+      return 'loading';
+    }
+    return serverQuery.isError ? 'failed' : 'fresh';
+  }
+
+  return { status: getStatus(), summary, refetchPrices: serverQuery.refetch };
+}

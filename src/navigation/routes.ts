@@ -1,0 +1,50 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type {
+  CompositeScreenProps,
+  NavigatorScreenParams,
+} from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+import type { IdentificationSource } from '../domain/quota';
+
+export type TabRoutes = {
+  Scan: undefined;
+  Search: { casting?: { id: string; name: string } } | undefined;
+  PegCheck: undefined;
+  ChaseLists: undefined;
+  Garage: undefined;
+};
+
+/** Why the Paywall opened, with what a purchase needs in order to continue. */
+export type PaywallTrigger =
+  | { reason: 'quota'; releaseId: string; source: IdentificationSource }
+  | { reason: 'comps' | 'history'; releaseId: string }
+  | { reason: 'garageValue' | 'pegCheck' | 'upgrade' };
+
+export type StackRoutes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  Verdict: { releaseId: string };
+  SuperCheck: { releaseId: string };
+  Comps: { releaseId: string };
+  History: { releaseId: string };
+  Compare: { releaseIds: string[] };
+  /** Edits the garage item `itemId`, or adds one when `itemId` is absent. */
+  GarageItem: { releaseId: string; itemId?: string };
+  Paywall: PaywallTrigger;
+  Settings: undefined;
+  Legal: { topic: 'terms' | 'privacy' };
+};
+
+export type StackRouteProps<Name extends keyof StackRoutes> =
+  NativeStackScreenProps<StackRoutes, Name>;
+
+export type TabRouteProps<Name extends keyof TabRoutes> = CompositeScreenProps<
+  BottomTabScreenProps<TabRoutes, Name>,
+  StackRouteProps<keyof StackRoutes>
+>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends StackRoutes {}
+  }
+}
