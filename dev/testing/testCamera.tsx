@@ -1,0 +1,42 @@
+import { useEffect, useImperativeHandle } from 'react';
+import { View } from 'react-native';
+
+import type { Photo, ViewfinderProps } from '../../src/services/types/camera';
+import { createFakeCameraPermission } from '../standIns/cameraPermission';
+import type { Scenario } from '../standIns/scenario';
+
+export const TEST_PHOTO: Photo = {
+  uri: 'file:///photo.jpg',
+  width: 1200,
+  height: 1600,
+  formDataValue: {
+    uri: 'file:///photo.jpg',
+    name: 'photo.jpg',
+    type: 'image/jpeg',
+  },
+};
+
+/** A camera whose viewfinder has the test id "active-viewfinder" while it runs. */
+export function createTestCamera(scenario: Scenario) {
+  const handle = {
+    capturePhoto: jest.fn(async () => TEST_PHOTO),
+    focusAt: jest.fn(async () => {}),
+  };
+
+  function Viewfinder({ ref, isActive, onReady }: ViewfinderProps) {
+    useImperativeHandle(ref, () => handle);
+    useEffect(() => {
+      if (isActive) {
+        onReady();
+      }
+    }, [isActive, onReady]);
+    return isActive && <View testID="active-viewfinder" />;
+  }
+
+  return {
+    ...createFakeCameraPermission(scenario),
+    Viewfinder,
+    deletePhoto: jest.fn(async () => {}),
+    handle,
+  };
+}

@@ -1,0 +1,25 @@
+const UNTRANSPILED_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@react-navigation',
+  '@shopify/flash-list',
+  '@?expo',
+  'd3-',
+  'internmap',
+  'lucide-react-native',
+  'standard-navigation',
+];
+
+module.exports = {
+  preset: 'jest-expo',
+  roots: ['src', 'scripts'],
+  resolver: 'react-native-worklets/jest/resolver.js',
+  setupFiles: ['./dev/testing/setup.ts'],
+  testMatch: ['**/__tests__/*.test.[jt]s?(x)'],
+  testTimeout: 30_000,
+  fakeTimers: { enableGlobally: true },
+  transform: { '\\.mjs$': 'babel-jest' },
+  transformIgnorePatterns: [
+    `node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,
+  ],
+};
