@@ -1,0 +1,12 @@
+import { registerRootComponent } from 'expo';
+
+import { App } from './App';
+import { createNativeServices } from './src/services/native';
+
+const services = createNativeServices();
+
+function Root() {
+  return <App services={services} />;
+}
+
+registerRootComponent(Root);
