@@ -5,7 +5,8 @@ import sys
 
 import typer
 import uvicorn
-from sqlalchemy.exc import OperationalError
+from psycopg.errors import UndefinedTable
+from sqlalchemy.exc import OperationalError, ProgrammingError
 
 from castmark.catalog.commands import catalog_cli
 from castmark.database import describe_database_error
@@ -52,3 +53,7 @@ def run_cli() -> None:
             f"Error: cannot use PostgreSQL at DATABASE_URL ({describe_database_error(error)}). "
             "Start PostgreSQL or correct DATABASE_URL."
         )
+    except ProgrammingError as error:
+        if not isinstance(error.orig, UndefinedTable):
+            raise
+        sys.exit("Error: the database at DATABASE_URL lacks a table. Run `castmark migrate`.")

@@ -1,14 +1,20 @@
 """PostgreSQL engine creation and the per-request session."""
 
+import logging
 from collections.abc import Iterator
+from http import HTTPStatus
 from typing import Annotated
 
 from fastapi import Depends, Request
+from fastapi.responses import JSONResponse
 from sqlalchemy import Engine, MetaData, create_engine, make_url
 from sqlalchemy.exc import DBAPIError
 from sqlalchemy.orm import DeclarativeBase, Session
 
 CONNECT_TIMEOUT_SECONDS = 5
+RETRY_AFTER_SECONDS = 5
+
+logger = logging.getLogger(__name__)
 
 
 class Base(DeclarativeBase):
@@ -34,6 +40,15 @@ def create_database_engine(database_url: str) -> Engine:
 def describe_database_error(error: DBAPIError) -> str:
     """Return the first line of the driver's message, which omits the statement and parameters."""
     return str(error.orig).splitlines()[0]
+
+
+def reply_database_unavailable(_request: Request, error: DBAPIError) -> JSONResponse:
+    logger.error("PostgreSQL is unavailable: %s", describe_database_error(error))
+    return JSONResponse(
+        {"detail": "The database is unavailable."},
+        HTTPStatus.SERVICE_UNAVAILABLE,
+        {"Retry-After": str(RETRY_AFTER_SECONDS)},
+    )
 
 
 def open_request_session(request: Request) -> Iterator[Session]:

@@ -22,7 +22,7 @@ def migrate_database(database_url: str) -> None:
 
 def create_database_if_absent(database_url: str) -> None:
     name = make_url(database_url).database or ""
-    with _connect_to_server(database_url) as connection:
+    with connect_to_server(database_url) as connection:
         query = text("SELECT 1 FROM pg_database WHERE datname = :name")
         if not connection.scalar(query, {"name": name}):
             quoted_name = connection.dialect.identifier_preparer.quote(name)
@@ -39,12 +39,12 @@ def create_temporary_database(server_url: str) -> Iterator[str]:
         migrate_database(database_url)
         yield database_url
     finally:
-        with _connect_to_server(server_url) as connection:
+        with connect_to_server(server_url) as connection:
             connection.exec_driver_sql(f"DROP DATABASE {name} WITH (FORCE)")
 
 
 @contextmanager
-def _connect_to_server(database_url: str) -> Iterator[Connection]:
+def connect_to_server(database_url: str) -> Iterator[Connection]:
     """Connect to the maintenance database in autocommit mode, which CREATE DATABASE requires."""
     maintenance_url = make_url(database_url).set(database="postgres")
     engine = create_database_engine(maintenance_url.render_as_string(hide_password=False))

@@ -8,6 +8,9 @@ from pydantic_settings import BaseSettings
 
 class Settings(BaseSettings):
     database_url: str = "postgresql:///castmark"
+    # For each client address. One address can be a mobile carrier's gateway for many phones.
+    requests_per_minute: PositiveInt = 6000
+    identify_requests_per_minute: PositiveInt = 300
     wiki_api_url: HttpUrl = HttpUrl("https://hotwheels.fandom.com/api.php")
     wiki_image_base_url: HttpUrl = HttpUrl("https://static.wikia.nocookie.net/hotwheels/images")
     # MediaWiki asks that the User-Agent include the operator's contact address.
