@@ -41,3 +41,18 @@ export function formatShortMoney(cents: number, currency: string): string {
   const fractionDigits = cents % CENTS_PER_UNIT === 0 ? 0 : undefined;
   return getFormatter(currency, fractionDigits).format(cents / CENTS_PER_UNIT);
 }
+
+/** Formats both ends with the same decimals: "$34–$52", "$4.00–$7.50". */
+export function formatMoneyRange(
+  lowCents: number,
+  highCents: number,
+  currency: string,
+): string {
+  const isWhole = [lowCents, highCents].every(
+    cents => cents % CENTS_PER_UNIT === 0,
+  );
+  const formatAmount = isWhole ? formatShortMoney : formatMoney;
+  const low = formatAmount(lowCents, currency);
+  const high = formatAmount(highCents, currency);
+  return low === high ? low : `${low}–${high}`;
+}

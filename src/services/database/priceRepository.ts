@@ -3,6 +3,7 @@ import { CONDITIONS, type ReleaseSales } from '../../domain/sale';
 import type { Database, SqlExecutor } from '../types/database';
 import { upsertRows } from './bulkWrite';
 import { loadCurrencySettings } from './currencyRepository';
+import { saveStoredValue, type StoredValue } from './storedValueRepository';
 
 type CachedSalesRow = Omit<ReleaseSales, 'sales'> & { sales: string };
 
@@ -36,6 +37,18 @@ export function cacheSales(
       })),
     );
     await replacePriceRanges(transaction, entries);
+  });
+}
+
+/** Stores a currency setting and recomputes every cached range, atomically. */
+export function saveCurrencySetting<Value>(
+  database: Database,
+  setting: StoredValue<Value>,
+  value: Value,
+): Promise<void> {
+  return database.runTransaction(async transaction => {
+    await saveStoredValue(transaction, setting, value);
+    await recomputePriceRanges(transaction);
   });
 }
 
