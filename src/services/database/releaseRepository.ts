@@ -48,9 +48,18 @@ export function loadChaseReleases(
 ): Promise<Release[]> {
   return selectReleases(
     executor,
-    `WHERE chase_entries.year BETWEEN ? AND ?
+    `WHERE chase_entries.year BETWEEN ? AND ? AND NOT is_retired
      ORDER BY chase_entries.year, CAST(collector_number AS INTEGER) NULLS LAST,
        toy_number NULLS LAST, castings.name`,
     [firstYear, lastYear],
   );
+}
+
+export async function countActiveReleases(
+  executor: SqlExecutor,
+): Promise<number> {
+  const [row] = await executor.execute<{ releaseCount: number }>(
+    'SELECT count(*) AS releaseCount FROM releases WHERE NOT is_retired',
+  );
+  return row?.releaseCount ?? 0;
 }
