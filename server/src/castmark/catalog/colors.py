@@ -1,7 +1,12 @@
 """Classification of color text into color families."""
 
+import re
+from itertools import product
+
 from castmark.catalog.text import normalize_name
 from castmark.catalog.types import ColorFamily
+
+_COLOR_SEPARATOR_PATTERN = re.compile(r"[&/,:]|\b(?:and|or|over|with)\b", re.IGNORECASE)
 
 _COLOR_WORDS_BY_FAMILY: dict[ColorFamily, str] = {
     "red": "red maroon burgundy burgandy crimson oxblood rosso",
@@ -27,7 +32,7 @@ _SHADE_WORDS_BY_FAMILY: dict[ColorFamily, str] = {
     "yellow": "lemon mustard goldenrod",
     "gold": "golden champagne brass",
     "green": "olive lime antifreeze freeze mint seafoam emerald chartreuse sage jade evergreen",
-    "blue": "navy indigo cerulean cobalt sapphire ultramarine",
+    "blue": "navy azure indigo cerulean cobalt sapphire ultramarine",
     "purple": "plum lavender lilac amethyst",
     "pink": "rose salmon watermelon",
     "brown": "copper bronze beige khaki sand rust beer rootbeer mahogany",
@@ -48,9 +53,9 @@ FAMILY_BY_SHADE_WORD = _index_words(_SHADE_WORDS_BY_FAMILY)
 
 def classify_color(color: str) -> ColorFamily:
     """Return the family of the first color that `color` names, or "other"."""
-    words = normalize_name(color).split()
-    for family_by_word in (FAMILY_BY_COLOR_WORD, FAMILY_BY_SHADE_WORD):
-        for word in words:
+    for part in _COLOR_SEPARATOR_PATTERN.split(color):
+        words = normalize_name(part).split()
+        for family_by_word, word in product((FAMILY_BY_COLOR_WORD, FAMILY_BY_SHADE_WORD), words):
             if word in family_by_word:
                 return family_by_word[word]
     return "other"

@@ -29,7 +29,7 @@ def check_snapshot_files(snapshot: Snapshot) -> None:
             raise TruncatedSnapshotError(f"{ROWS_FILE_NAME} has no row of page_kind {page_kind}")
     titles = {row.casting_page for row in snapshot.rows if row.page_kind == CASTING_PAGE}
     missing_titles = titles - {casting.title for casting in snapshot.castings}
-    if len(missing_titles) > MAX_LOSS_FRACTION * len(titles):
+    if len(missing_titles) > MAX_LOSS_FRACTION * len(snapshot.castings):
         raise TruncatedSnapshotError(
             f"{CASTINGS_FILE_NAME} lacks {len(missing_titles):,} of the {len(titles):,} casting "
             f"pages of {ROWS_FILE_NAME}, such as {min(missing_titles)!r}"

@@ -1,7 +1,9 @@
 """Import of a snapshot as a new catalog version."""
 
+import gc
 from collections import Counter
-from collections.abc import Callable
+from collections.abc import Callable, Iterator
+from contextlib import contextmanager
 from dataclasses import dataclass
 
 from sqlalchemy.orm import Session
@@ -27,6 +29,17 @@ class ImportReport:
     skipped_row_counts: Counter[str]
 
 
+@contextmanager
+def _pause_garbage_collection() -> Iterator[None]:
+    """An import allocates many acyclic objects, which the collector would scan repeatedly."""
+    gc.disable()
+    try:
+        yield
+    finally:
+        gc.enable()
+
+
+@_pause_garbage_collection()
 def import_snapshot(
     session: Session,
     snapshot: Snapshot,

@@ -55,7 +55,7 @@ def match_releases(
     matcher.rename_castings(redirected_names)
     matcher.pair_similar(lambda release: release.casting_name)
     # These two keys find the releases that moved to another page without a redirect.
-    matcher.pair_similar(_get_key_without_casting)
+    matcher.pair_similar(_get_distinctive_values)
     matcher.pair_similar(get_unshared_number)
     inferred_names = _infer_renames(stored_by_id, matcher.id_by_draft, drafts)
     matcher.rename_castings(inferred_names)
@@ -144,9 +144,13 @@ def _compare_values(first: object, second: object) -> int:
     return EQUAL if first == second else DIFFERENT
 
 
-def _get_key_without_casting(release: ReleaseDraft) -> Hashable:
+def _get_distinctive_values(release: ReleaseDraft) -> Hashable:
     is_distinctive = release.image_url or (release.color and release.series)
-    return release._replace(casting_name="") if is_distinctive else None
+    return _clear_casting_name(release) if is_distinctive else None
+
+
+def _clear_casting_name(release: ReleaseDraft) -> ReleaseDraft:
+    return release._replace(casting_name="")
 
 
 def _find_shared_numbers(releases: Iterable[ReleaseDraft]) -> set[tuple[int, str | None]]:
@@ -159,13 +163,24 @@ def _find_shared_numbers(releases: Iterable[ReleaseDraft]) -> set[tuple[int, str
 def _infer_renames(
     stored_by_id: Mapping[str, ReleaseDraft],
     id_by_draft: Mapping[ReleaseDraft, str],
-    drafts: Iterable[ReleaseDraft],
+    drafts: Sequence[ReleaseDraft],
 ) -> dict[str, str]:
-    """Map each casting name that has disappeared to the casting that took most of its releases."""
+    """Map each casting name that has disappeared to a casting that has half of its releases."""
     current_names = {draft.casting_name for draft in drafts}
-    move_counts = Counter(
-        (stored_name, draft.casting_name)
-        for draft, release_id in id_by_draft.items()
-        if (stored_name := stored_by_id[release_id].casting_name) not in current_names
-    )
-    return dict(names for names, _ in reversed(move_counts.most_common()))
+    orphans = [
+        stored for stored in stored_by_id.values() if stored.casting_name not in current_names
+    ]
+    release_counts = Counter(orphan.casting_name for orphan in orphans)
+    orphans_by_values = group_by(orphans, _clear_casting_name)
+    move_counts: Counter[tuple[str, str]] = Counter()
+    for draft in drafts:
+        if draft in id_by_draft:
+            move_counts[stored_by_id[id_by_draft[draft]].casting_name, draft.casting_name] += 1
+        elif draft.series or draft.color:
+            for orphan in orphans_by_values.get(_clear_casting_name(draft), []):
+                move_counts[orphan.casting_name, draft.casting_name] += 1
+    return {
+        stored_name: new_name
+        for (stored_name, new_name), move_count in reversed(move_counts.most_common())
+        if stored_name in release_counts and 2 * move_count >= release_counts[stored_name]
+    }

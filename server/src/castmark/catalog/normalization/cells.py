@@ -26,7 +26,8 @@ _BASE_CODE_LIST_PATTERN = re.compile(
 )
 _TIRE_LETTERING_PATTERN = re.compile(r'["“].*?["”]|(?i:\bBF ?Goodrich|\bGood ?Year|\bHot Wheels)')
 # A wheel code has two capital letters ("AeroDisc"), or a letter and a digit ("Y5").
-_WHEEL_CODE_PATTERN = re.compile(r"\b(?:[A-Z]\w*[A-Z0-9]\w*|[0-9]+[A-Z]+|Skull|Bling)\b")
+_WHEEL_CODE = r"(?:[A-Z]\w*[A-Z0-9]\w*|[0-9]+[A-Z]\w*|[0-9] Spoke|Skull|Bling)\b"
+_WHEEL_CODE_PATTERN = re.compile(rf"\b{_WHEEL_CODE}(?: {_WHEEL_CODE})*")
 _IMAGE_PATH_PATTERN = re.compile(
     r"(?:https?:)?//(static\.wikia\.nocookie\.net/hotwheels/images/\w/\w\w/([^/?\s]+))"
 )
@@ -36,6 +37,7 @@ _PLACEHOLDER_IMAGE_PATTERN = re.compile(r"image_not_available|no_image|ina\.", r
 def clean_text(cell: str) -> str:
     """Decode entities and collapse whitespace. A placeholder such as "N/A" becomes empty."""
     text = " ".join(_ZERO_WIDTH_PATTERN.sub("", html.unescape(cell)).split())
+    text = text.replace("\N{NON-BREAKING HYPHEN}", "-")
     return "" if text.lower() in _PLACEHOLDERS else text
 
 

@@ -34,8 +34,10 @@ _SYNONYM_BY_COLOR_WORD = {
 _COLOR_WORD_PATTERN = re.compile(r"(\w+)\.?")
 _JOINED_WORDS_PATTERN = re.compile(r"(?<=[a-z])(?=Warm|Cold)")
 _WITH_PATTERN = re.compile(r"\bw/ ?")
-_SERIES_NUMBER_PATTERN = re.compile(r"#?([0-9]+) ?/ ?([0-9]+)$")
+_BROKEN_LINK_PATTERN = re.compile(r"^.*\||\[http\S*|[\[\]{}]")
+_SERIES_NUMBER_PATTERN = re.compile(r"#?([0-9]{1,7}) ?/ ?([0-9]{1,3})$")
 _UNKNOWN_SERIES_NUMBER_PATTERN = re.compile(r"(?:\?+/[0-9?]+|[0-9]+/\?+|N/A)$")
+_SERIES_NOTE_PATTERN = re.compile(r"\b(?:Subset|Series): ([^;\n]+)")
 _TEAM_PATTERN = re.compile(r"\b(?:Driver|Team|Team (#)): *([^;\n]{1,30}?) *(?:;|\n|Base [Cc]ode|$)")
 
 
@@ -43,9 +45,9 @@ _TEAM_PATTERN = re.compile(r"\b(?:Driver|Team|Team (#)): *([^;\n]{1,30}?) *(?:;|
 def parse_color(cell: str) -> str | None:
     """Return the color in sentence case: "Met. Dk. Grey" becomes "Metallic dark gray"."""
     text = _JOINED_WORDS_PATTERN.sub(" ", clean_text(cell)).lower()
-    text = _WITH_PATTERN.sub("with ", text)
-    text = _COLOR_WORD_PATTERN.sub(_correct_spelling, text).rstrip(".")
-    return text[0].upper() + text[1:] if text else None
+    text = _WITH_PATTERN.sub("with ", text).replace("->", "to")
+    text = _COLOR_WORD_PATTERN.sub(_correct_spelling, text).strip(" .|")
+    return text[0].upper() + text[1:] if text and not text.isdigit() else None
 
 
 def _correct_spelling(match: re.Match[str]) -> str:
@@ -62,8 +64,7 @@ def get_color_key(color: str | None) -> str:
 @lru_cache(CELL_CACHE_SIZE)
 def parse_series(cell: str, series_number: str) -> str | None:
     """Return the series and the position in it: "HW Modified3/5" becomes "HW Modified 3/5"."""
-    # The text before a "|" is the remainder of a broken wiki link.
-    text = _UNKNOWN_SERIES_NUMBER_PATTERN.sub("", clean_text(cell.rpartition("|")[2]))
+    text = _UNKNOWN_SERIES_NUMBER_PATTERN.sub("", clean_text(_BROKEN_LINK_PATTERN.sub("", cell)))
     name, position = _split_series_number(text)
     name = name.strip(" /:-")
     if not name or name.lower() == "mainline":
@@ -80,7 +81,13 @@ def _split_series_number(text: str) -> tuple[str, str]:
     if len(index.lstrip("0")) > len(total):
         while len(index) > 1 and (int(index) > int(total) or index.startswith("0")):
             name, index = name + index[0], index[1:]
-    return name, f"{int(index)}/{total}"
+    return name, f"{int(index)}/{int(total)}"
+
+
+def parse_series_note(notes: str) -> str | None:
+    """Return the series of a table that has no series column, such as a monster truck's."""
+    match = _SERIES_NOTE_PATTERN.search(notes)
+    return parse_series(match[1], "") if match else None
 
 
 def parse_team(notes: str) -> str | None:

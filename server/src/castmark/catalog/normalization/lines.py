@@ -20,7 +20,7 @@ def _compile_phrases(phrases: str) -> re.Pattern[str]:
 
 
 _EXCLUSIVE_PATTERN = _compile_phrases(
-    """(?<!multipack )(?<!pack )exclusives?, promo\\w*, rlc, red ?line club, hwc, collectors club,
+    """exclusives?, promo\\w*, rlc, red ?line club, hwc, collectors club,
     convention, nationals, comic con, sdcc, toy fair, custom (?:car )?show, mail in, mail away,
     collector edition, mattel creations, elite 64, employee, mea, dream halloween, charity,
     mcdonalds, happy meal, cereal, general mills, fao schwarz, jc whitney, service merchandise,
@@ -35,14 +35,16 @@ _PREMIUM_PATTERN = _compile_phrases(
     (?:slick|sweet) rides, dragstrip demons, auto affinity, ferrari racer, ^legends$"""
 )
 _MULTIPACK_PATTERN = _compile_phrases(
-    """multipacks?, [0-9]*(?:packs?|paks?|pk), (?:gift|play|track)?sets?, advent calendar,
-    [0-9]+ car, demolition doubles"""
+    """(?<!attack )[0-9]*(?:packs?|paks?|pk), (?:gift|play|track)?sets?,
+    advent calendar, [0-9]+ car, demolition doubles"""
 )
-_PATTERN_BY_LINE: dict[Line, re.Pattern[str]] = {
-    "exclusive": _EXCLUSIVE_PATTERN,
-    "premium": _PREMIUM_PATTERN,
-    "multipack": _MULTIPACK_PATTERN,
-}
+# The first match decides: "Multipack Exclusive" is a multipack, "Car Culture 2-Pack" is premium.
+_LINE_RULES: list[tuple[Line, re.Pattern[str]]] = [
+    ("multipack", _compile_phrases("multipacks?, pack exclusives?")),
+    ("exclusive", _EXCLUSIVE_PATTERN),
+    ("premium", _PREMIUM_PATTERN),
+    ("multipack", _MULTIPACK_PATTERN),
+]
 # "Also released on Target exclusive snowflake card" describes a card, not an exclusive car.
 _STORE_EXCLUSIVE_PATTERN = re.compile(
     r"(?<!on )(?<!on a )(?:k-?mart|wal-?mart|target|kroger|walgreens|gamestop|best buy|zamac"
@@ -64,5 +66,9 @@ def has_store_exclusive_marker(text: str) -> bool:
 @lru_cache(CELL_CACHE_SIZE)
 def classify_series(series: str | None) -> Line | None:
     """Return the line that the name of `series` implies, if any."""
-    name = normalize_name(series or "")
-    return next((line for line, pattern in _PATTERN_BY_LINE.items() if pattern.search(name)), None)
+    # The earlier part decides: "Pop Culture: General Mills" is premium and not a cereal promotion.
+    for part in (series or "").split(": "):
+        for line, pattern in _LINE_RULES:
+            if pattern.search(normalize_name(part)):
+                return line
+    return None

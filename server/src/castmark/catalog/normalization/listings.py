@@ -30,7 +30,7 @@ def link_listings(list_rows: Iterable[ParsedRow], page_rows: Sequence[ParsedRow]
     """
     listings = [Listing(rows) for rows in group_by(list_rows, _get_listing_key).values()]
     listings.sort(key=lambda listing: listing.first_row.chase_marker is None)
-    index = _PageRowIndex(page_rows)
+    index = _PageRowIndex(page_rows, listings)
     # Each rule runs on all listings before the next, less certain one.
     for find_candidates in (
         index.find_by_toy_number_or_marker,
@@ -55,17 +55,20 @@ def _get_listing_key(row: ParsedRow) -> tuple[object, ...]:
     return (row.year, row.casting_name, row.toy_number or get_color_key(row.color))
 
 
-def _get_collector_index(row: ParsedRow) -> int | None:
-    return int(row.collector_number.partition("/")[0]) if row.collector_number else None
-
-
 class _PageRowIndex:
-    def __init__(self, page_rows: Sequence[ParsedRow]) -> None:
+    """Finds the candidate rows of a list row, and records the rows that are already linked."""
+
+    def __init__(self, page_rows: Sequence[ParsedRow], listings: Sequence[Listing]) -> None:
         self._rows_by_casting_year = group_by(page_rows, lambda row: (row.casting_name, row.year))
         self._rows_by_toy_number: dict[str | None, list[ParsedRow]] = defaultdict(list)
         for row in page_rows:
             for toy_number in dict.fromkeys(row.toy_numbers):
                 self._rows_by_toy_number[toy_number].append(row)
+        self._listed_supers = {
+            (listing.first_row.casting_name, listing.first_row.toy_number)
+            for listing in listings
+            if listing.first_row.chase_marker == "STH" and listing.first_row.toy_number
+        }
         self._claimed_rows: set[ParsedRow] = set()
 
     def find_by_toy_number_or_marker(self, list_row: ParsedRow) -> list[ParsedRow]:
@@ -75,24 +78,35 @@ class _PageRowIndex:
         # Other product lines have Treasure Hunts of their own, but no Supers.
         if list_row.chase_marker is None or (list_row.chase_marker == "TH" and numbered_rows):
             return numbered_rows
-        marked_rows = [row for row in rows if row.chase_marker == list_row.chase_marker]
+        marked_rows = [
+            row
+            for row in rows
+            if row.chase_marker == list_row.chase_marker
+            and (row.casting_name, row.toy_number) not in self._listed_supers
+        ]
         return list(dict.fromkeys(numbered_rows + marked_rows))
 
     def find_by_collector_number(self, list_row: ParsedRow) -> list[ParsedRow]:
         """Find the rows of one absent or mistyped toy number."""
-        collector_index = _get_collector_index(list_row)
+        # A Super has the collector number of its regular version.
+        if list_row.collector_index is None or list_row.chase_marker == "STH":
+            return []
         rows = [
             row
             for row in self._get_rows_of_year(list_row)
-            if collector_index
-            and _get_collector_index(row) == collector_index
+            if row.collector_index == list_row.collector_index
+            and classify_series(row.series) != "exclusive"
             and row not in self._claimed_rows
         ]
         return rows if len({row.toy_number for row in rows}) == 1 else []
 
     def find_in_other_year(self, list_row: ParsedRow) -> list[ParsedRow]:
-        rows = self._rows_by_toy_number.get(list_row.toy_number, [])
-        rows = [row for row in rows if row.casting_name == list_row.casting_name]
+        """Find the rows of the nearest year that has the toy number in a mainline series."""
+        rows = [
+            row
+            for row in self._rows_by_toy_number.get(list_row.toy_number, [])
+            if row.casting_name == list_row.casting_name and not classify_series(row.series)
+        ]
         years = sorted({row.year for row in rows}, key=lambda year: abs(year - list_row.year))
         return [row for row in rows if row.year == years[0]]
 

@@ -39,7 +39,10 @@ def _collect_printed_names(
         if row.printed_name:
             names_by_casting[row.casting_name].add(row.printed_name)
     for listing in listings:
-        casting_name = (listing.page_rows or listing.list_rows)[0].casting_name
-        names = (row.printed_name for row in listing.list_rows if row.printed_name)
-        names_by_casting[casting_name].update(names)
+        owner = (listing.page_rows or listing.list_rows)[0]
+        for row in listing.list_rows:
+            # A link to another casting by toy number alone can come from a mistyped number.
+            is_confirmed = row.collector_index and row.collector_index == owner.collector_index
+            if row.printed_name and (row.casting_name == owner.casting_name or is_confirmed):
+                names_by_casting[owner.casting_name].add(row.printed_name)
     return names_by_casting

@@ -48,9 +48,10 @@ def _build_listed_releases(listing: Listing) -> Iterator[ReleaseDraft]:
 
 
 def _apply_listing(row: ParsedRow, listing: Listing) -> ParsedRow:
-    """Return `row` with the toy number of `listing`, which also fills in the unknown values."""
+    """Return `row` with the year and toy number of `listing`, and its unknown values filled in."""
     list_row = listing.first_row
     is_annual_number = min(row.year, list_row.year) >= FIRST_YEAR_OF_ANNUAL_TOY_NUMBERS
+    preferred_row = list_row if list_row.chase_marker or is_annual_number else row
     has_chase_series = list_row.chase_marker and find_chase_marker(row.series or "", row.year)
     # With several list rows or colors, it is unknown which of them the list's image shows.
     is_only_color = len(listing.list_rows) == 1 and all(
@@ -58,8 +59,8 @@ def _apply_listing(row: ParsedRow, listing: Listing) -> ParsedRow:
     )
     return replace(
         row,
-        year=list_row.year if list_row.chase_marker or is_annual_number else row.year,
-        toy_numbers=list_row.toy_numbers or row.toy_numbers,
+        year=preferred_row.year,
+        toy_numbers=preferred_row.toy_numbers or list_row.toy_numbers or row.toy_numbers,
         collector_number=row.collector_number or list_row.collector_number,
         series=list_row.series if has_chase_series else row.series or list_row.series,
         color=row.color or list_row.color,

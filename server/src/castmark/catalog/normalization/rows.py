@@ -4,7 +4,12 @@ import re
 from dataclasses import dataclass
 
 from castmark.catalog.normalization import cells
-from castmark.catalog.normalization.descriptions import parse_color, parse_series, parse_team
+from castmark.catalog.normalization.descriptions import (
+    parse_color,
+    parse_series,
+    parse_series_note,
+    parse_team,
+)
 from castmark.catalog.normalization.lines import find_chase_marker, has_store_exclusive_marker
 from castmark.catalog.snapshot import CASTING_PAGE, YEAR_LIST_PAGE, SnapshotRow
 from castmark.catalog.text import SUPER_SUFFIX
@@ -43,6 +48,11 @@ class ParsedRow:
     def toy_number(self) -> str | None:
         return self.toy_numbers[0] if self.toy_numbers else None
 
+    @property
+    def collector_index(self) -> int | None:
+        """The 167 of the collector number "167/250"."""
+        return int(self.collector_number.partition("/")[0]) if self.collector_number else None
+
 
 def parse_row(row: SnapshotRow, casting_name: str) -> ParsedRow:
     """Parse a `row` of the casting `casting_name`, or raise UnusableRowError."""
@@ -63,7 +73,7 @@ def parse_row(row: SnapshotRow, casting_name: str) -> ParsedRow:
         year=year,
         toy_numbers=toy_numbers,
         collector_number=cells.parse_collector_number(row.collector_number),
-        series=parse_series(series_cell, row.series_number),
+        series=parse_series(series_cell, row.series_number) or parse_series_note(row.notes),
         team=parse_team(row.notes),
         color=parse_color(row.color),
         wheel_type=cells.parse_wheel_type(row.wheel_type),
