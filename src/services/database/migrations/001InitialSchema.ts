@@ -20,12 +20,26 @@ const CATALOG_STATEMENTS = [
     image_url TEXT,
     is_retired INTEGER NOT NULL
   )`,
-  'CREATE INDEX releases_by_casting ON releases (casting_id, year)',
+  // These two indexes cover a search, which reads the table only for its page.
+  `CREATE INDEX releases_by_casting
+    ON releases (casting_id, year, color_family, is_retired, toy_number)`,
+  `CREATE INDEX releases_by_year
+    ON releases (year, color_family, is_retired, casting_id, toy_number)`,
   'CREATE INDEX releases_by_toy_number ON releases (toy_number)',
   `CREATE TABLE chase_entries (
     release_id TEXT PRIMARY KEY,
     year INTEGER NOT NULL,
     kind TEXT NOT NULL
+  ) WITHOUT ROWID`,
+  `CREATE TABLE search_keys (
+    casting_id TEXT PRIMARY KEY,
+    name_terms TEXT NOT NULL,
+    all_terms TEXT NOT NULL
+  ) WITHOUT ROWID`,
+  `CREATE TABLE search_terms (
+    term TEXT NOT NULL,
+    casting_id TEXT NOT NULL,
+    PRIMARY KEY (term, casting_id)
   ) WITHOUT ROWID`,
 ];
 
