@@ -2,6 +2,7 @@ import type { CatalogDelta } from '../types/api';
 import type { Database, SqlExecutor } from '../types/database';
 import { upsertRows } from './bulkWrite';
 import { CATALOG_VERSION } from './catalogInstaller';
+import { indexCastings } from './searchIndexRepository';
 import { loadStoredValue, saveStoredValue } from './storedValueRepository';
 
 /** A delta that contradicts the installed catalog. */
@@ -65,6 +66,7 @@ async function writeCastings(
       aliases: JSON.stringify(casting.aliases),
     })),
   );
+  await indexCastings(transaction, castings);
 }
 
 async function writeReleases(

@@ -1,13 +1,14 @@
 import { z } from 'zod';
 
-import type { Database } from '../types/database';
+import type { Database, SqlExecutor } from '../types/database';
+import { indexCastings } from './searchIndexRepository';
 import {
   loadStoredValue,
   saveStoredValue,
   type StoredValue,
 } from './storedValueRepository';
 
-const CATALOG_TABLES = ['castings', 'releases', 'chase_entries'];
+const BUNDLED_TABLES = ['castings', 'releases', 'chase_entries'];
 
 export const CATALOG_VERSION: StoredValue<number> = {
   key: 'catalogVersion',
@@ -15,7 +16,7 @@ export const CATALOG_VERSION: StoredValue<number> = {
   defaultValue: 0,
 };
 
-/** Replaces the catalog tables if the bundled catalog is newer. User tables stay. */
+/** Installs the bundled catalog if it is newer, in one transaction. User tables stay. */
 export async function installBundledCatalog(database: Database): Promise<void> {
   const bundledVersion = await database.getBundledCatalogVersion();
   if (bundledVersion <= (await loadStoredValue(database, CATALOG_VERSION))) {
@@ -23,13 +24,33 @@ export async function installBundledCatalog(database: Database): Promise<void> {
   }
   await database.runWithBundledCatalog(() =>
     database.runTransaction(async transaction => {
-      for (const table of CATALOG_TABLES) {
-        await transaction.execute(`DELETE FROM main.${table}`);
-        await transaction.execute(
-          `INSERT INTO main.${table} SELECT * FROM bundled.${table}`,
-        );
-      }
+      await copyBundledTables(transaction);
+      await indexBundledCastings(transaction);
       await saveStoredValue(transaction, CATALOG_VERSION, bundledVersion);
     }),
+  );
+}
+
+async function copyBundledTables(transaction: SqlExecutor): Promise<void> {
+  // A garage item can reference a release that the bundled catalog lacks.
+  await transaction.execute(
+    `UPDATE main.releases SET is_retired = 1
+     WHERE id NOT IN (SELECT id FROM bundled.releases)`,
+  );
+  await transaction.execute('DELETE FROM main.chase_entries');
+  for (const table of BUNDLED_TABLES) {
+    await transaction.execute(
+      `INSERT OR REPLACE INTO main.${table} SELECT * FROM bundled.${table}`,
+    );
+  }
+}
+
+async function indexBundledCastings(transaction: SqlExecutor): Promise<void> {
+  const rows = await transaction.execute<
+    Record<'id' | 'name' | 'aliases', string>
+  >('SELECT id, name, aliases FROM bundled.castings');
+  await indexCastings(
+    transaction,
+    rows.map(row => ({ ...row, aliases: JSON.parse(row.aliases) })),
   );
 }

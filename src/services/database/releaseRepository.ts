@@ -1,4 +1,5 @@
 import type { Release } from '../../domain/catalog';
+import type { YearRange } from '../../domain/searchFilters';
 import type { SqlExecutor, SqlValue } from '../types/database';
 
 type ReleaseRow = Omit<Release, 'baseCodes'> & { baseCodes: string };
@@ -62,4 +63,15 @@ export async function countActiveReleases(
     'SELECT count(*) AS releaseCount FROM releases WHERE NOT is_retired',
   );
   return row?.releaseCount ?? 0;
+}
+
+/** Loads the years of the oldest and the newest release. */
+export async function loadCatalogYearRange(
+  executor: SqlExecutor,
+): Promise<YearRange | null> {
+  const [range] = await executor.execute<YearRange>(
+    `SELECT min(year) AS firstYear, max(year) AS lastYear FROM releases
+     WHERE NOT is_retired HAVING count(*) > 0`,
+  );
+  return range ?? null;
 }
