@@ -5,6 +5,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { applyOpacity, radii } from '../../constants/theme';
 import { selectBodyStyle } from '../../domain/bodyStyle';
 import type { Release } from '../../domain/catalog';
+import type { Size } from '../../domain/geometry';
 import { CarArtwork } from '../artwork/CarArtwork';
 import { PAINTS } from '../artwork/paints';
 import { Glow } from '../common/Glow';
@@ -13,6 +14,7 @@ interface ReleaseImageProps {
   release: Release;
   /** Omits the tinted tile, for a screen that has its own glow. */
   isTransparent?: boolean;
+  onPhotoLoad?: (photoSize: Size) => void;
   /** Sets the size. */
   style: StyleProp<ViewStyle>;
 }
@@ -21,6 +23,7 @@ interface ReleaseImageProps {
 export function ReleaseImage({
   release,
   isTransparent = false,
+  onPhotoLoad,
   style,
 }: ReleaseImageProps): ReactElement {
   const { imageUrl, colorFamily } = release;
@@ -56,7 +59,10 @@ export function ReleaseImage({
           recyclingKey={imageUrl}
           alt=""
           contentFit="cover"
-          onLoad={() => setLoadedUrl(imageUrl)}
+          onLoad={({ source }) => {
+            setLoadedUrl(imageUrl);
+            onPhotoLoad?.(source);
+          }}
           style={[StyleSheet.absoluteFill, !isPhotoLoaded && styles.hidden]}
         />
       )}
