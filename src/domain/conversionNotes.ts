@@ -1,11 +1,11 @@
 import type { CurrencySettings } from './currency';
 import { formatDate } from './dates';
-import type { ConditionPrices } from './prices';
+import type { CompGroup } from './prices';
 import { formatCount } from './text';
 
 /** Returns one sentence for each way in which exchange rates affect `groups`. */
 export function describeConversions(
-  groups: ConditionPrices[],
+  groups: CompGroup[],
   { displayCurrency, exchangeRates }: CurrencySettings,
 ): string[] {
   const foreignComps = groups.flatMap(({ comps, currency }) =>

@@ -42,17 +42,24 @@ export function formatShortMoney(cents: number, currency: string): string {
   return getFormatter(currency, fractionDigits).format(cents / CENTS_PER_UNIT);
 }
 
-/** Formats both ends with the same decimals: "$34–$52", "$4.00–$7.50". */
+/** Returns a function that formats each of `amounts` with the same decimals. */
+export function createUniformFormatter(
+  amounts: number[],
+  currency: string,
+): (cents: number) => string {
+  const areWhole = amounts.every(cents => cents % CENTS_PER_UNIT === 0);
+  return cents =>
+    areWhole ? formatShortMoney(cents, currency) : formatMoney(cents, currency);
+}
+
+/** "$34–$52" or "$4.00–$7.50". Equal ends give a single amount. */
 export function formatMoneyRange(
   lowCents: number,
   highCents: number,
   currency: string,
 ): string {
-  const isWhole = [lowCents, highCents].every(
-    cents => cents % CENTS_PER_UNIT === 0,
-  );
-  const formatAmount = isWhole ? formatShortMoney : formatMoney;
-  const low = formatAmount(lowCents, currency);
-  const high = formatAmount(highCents, currency);
+  const formatAmount = createUniformFormatter([lowCents, highCents], currency);
+  const low = formatAmount(lowCents);
+  const high = formatAmount(highCents);
   return low === high ? low : `${low}–${high}`;
 }

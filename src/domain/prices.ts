@@ -1,11 +1,20 @@
 import { millisecondsInDay } from 'date-fns/constants';
 
 import { convertCents, type CurrencySettings } from './currency';
-import type { Condition, ReleaseSales, Sale } from './sale';
+import {
+  compareNewestFirst,
+  CONDITIONS,
+  type Condition,
+  type ReleaseSales,
+  type Sale,
+} from './sale';
 
 export const SALES_WINDOW_DAYS = 180;
 
 export const MIN_SALE_COUNT = 3;
+
+/** The number of sales of each condition that the free tier shows. */
+const RECENT_SALE_COUNT = 3;
 
 /** One sale in this many is trimmed from each end of a range. */
 const TRIM_DIVISOR = 10;
@@ -20,18 +29,22 @@ export interface PriceRange {
 
 /** A clean, recent sale and its part in the range. */
 export interface Comp extends Sale {
-  /** The price in the range's currency, or null without an exchange rate. */
+  /** The price in its group's currency, or null without an exchange rate. */
   convertedCents: number | null;
   isTrimmed: boolean;
 }
 
-export interface ConditionPrices {
-  condition: Condition;
+export interface CompGroup {
+  /** The currency of each comp's `convertedCents`. */
   currency: string;
-  /** Null for fewer than `MIN_SALE_COUNT` comps with a converted price. */
-  range: PriceRange | null;
   /** Newest first. */
   comps: Comp[];
+}
+
+export interface ConditionPrices extends CompGroup {
+  condition: Condition;
+  /** Null for fewer than `MIN_SALE_COUNT` comps with a converted price. */
+  range: PriceRange | null;
 }
 
 export interface PriceSummary extends Record<Condition, ConditionPrices> {
@@ -49,12 +62,28 @@ export function summarizePrices(
   const earliestDate = windowStart.toISOString().slice(0, 10);
   const eligibleSales = sales
     .filter(sale => sale.clean && sale.soldAt >= earliestDate)
-    .sort((a, b) => (a.soldAt + a.id < b.soldAt + b.id ? 1 : -1));
+    .sort(compareNewestFirst);
   return {
     fetchedAt,
     carded: summarizeCondition('carded', eligibleSales, settings),
     loose: summarizeCondition('loose', eligibleSales, settings),
   };
+}
+
+export function countComps(summary: PriceSummary): number {
+  return summary.carded.comps.length + summary.loose.comps.length;
+}
+
+/** Selects the latest comps of each condition, newest first. */
+export function selectRecentComps(summary: PriceSummary): Comp[] {
+  return CONDITIONS.flatMap(condition =>
+    summary[condition].comps.slice(0, RECENT_SALE_COUNT),
+  ).sort(compareNewestFirst);
+}
+
+/** Returns the converted price of each comp that has one. */
+export function listConvertedCents(comps: Comp[]): number[] {
+  return comps.flatMap(comp => comp.convertedCents ?? []);
 }
 
 /** Returns the median of a non-empty list, rounded to whole cents. */

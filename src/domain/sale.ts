@@ -20,3 +20,8 @@ export interface ReleaseSales {
   /** Milliseconds since the epoch. */
   fetchedAt: number;
 }
+
+/** Orders sales by descending date, then id, whatever their input order. */
+export function compareNewestFirst(a: Sale, b: Sale): number {
+  return a.soldAt + a.id < b.soldAt + b.id ? 1 : -1;
+}

@@ -4,6 +4,7 @@ import { useMemo } from 'react';
 
 import { useServices } from '../context/ServicesContext';
 import { summarizePrices, type PriceSummary } from '../domain/prices';
+import type { ReleaseSales } from '../domain/sale';
 import {
   cacheSales,
   loadCachedSales,
@@ -46,7 +47,8 @@ export function usePrices(releaseId: string): Prices {
     staleTime: PRICES_STALE_TIME_MS,
   });
 
-  const releaseSales = serverQuery.data ?? cacheQuery.data;
+  // The garage also writes the cache, so either source can be the newer one.
+  const releaseSales = selectNewest(serverQuery.data, cacheQuery.data);
   const summary = useMemo(
     () =>
       releaseSales && settings ? summarizePrices(releaseSales, settings) : null,
@@ -67,4 +69,13 @@ export function usePrices(releaseId: string): Prices {
   }
 
   return { status: getStatus(), summary, refetchPrices: serverQuery.refetch };
+}
+
+function selectNewest(
+  fetched: ReleaseSales | undefined,
+  cached: ReleaseSales | null | undefined,
+): ReleaseSales | undefined {
+  return cached && cached.fetchedAt > (fetched?.fetchedAt ?? 0)
+    ? cached
+    : fetched;
 }

@@ -1,7 +1,13 @@
 import type { ReactElement } from 'react';
 
-import { StackScreen } from '../components/common/StackScreen';
+import { CompsContent } from '../components/prices/CompsContent';
+import { ProPricesFrame } from '../components/prices/ProPricesFrame';
+import type { StackRouteProps } from '../navigation/routes';
 
-export function CompsScreen(): ReactElement {
-  return <StackScreen title="Comps">{null}</StackScreen>;
+export function CompsScreen({ route }: StackRouteProps<'Comps'>): ReactElement {
+  return (
+    <ProPricesFrame feature="comps" releaseId={route.params.releaseId}>
+      {(summary, header) => <CompsContent summary={summary} header={header} />}
+    </ProPricesFrame>
+  );
 }

@@ -1,7 +1,84 @@
-import type { ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import Plus from 'lucide-react-native/icons/plus';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import { useRef, useState, type ReactElement } from 'react';
 
+import { PAINTS } from '../components/artwork/paints';
+import { BaseCodeCard } from '../components/baseCode/BaseCodeCard';
+import { ActionBar } from '../components/common/ActionBar';
+import { ScrollContent } from '../components/common/ScrollContent';
+import { SectionHeader } from '../components/common/SectionHeader';
 import { StackScreen } from '../components/common/StackScreen';
+import { PriceRanges } from '../components/prices/PriceRanges';
+import { ReleaseLoader } from '../components/release/ReleaseLoader';
+import { ChaseStatus } from '../components/verdict/ChaseStatus';
+import { RecentSales } from '../components/verdict/RecentSales';
+import { ReleaseDetails } from '../components/verdict/ReleaseDetails';
+import { SuperPriceNotice } from '../components/verdict/SuperPriceNotice';
+import { VerdictHero } from '../components/verdict/VerdictHero';
+import type { Release } from '../domain/catalog';
+import { SALES_WINDOW_DAYS } from '../domain/prices';
+import type { StackRouteProps } from '../navigation/routes';
 
-export function VerdictScreen(): ReactElement {
-  return <StackScreen title="Verdict">{null}</StackScreen>;
+export function VerdictScreen({
+  route,
+}: StackRouteProps<'Verdict'>): ReactElement {
+  return (
+    <ReleaseLoader releaseId={route.params.releaseId}>
+      {release => <Verdict key={release.id} release={release} />}
+    </ReleaseLoader>
+  );
+}
+
+function Verdict({ release }: { release: Release }): ReactElement {
+  const navigation = useNavigation();
+  const heroHeight = useRef(0);
+  const [isHeroHidden, setIsHeroHidden] = useState(false);
+  const releaseId = release.id;
+
+  return (
+    <StackScreen
+      title={isHeroHidden ? release.castingName : undefined}
+      glowColor={PAINTS[release.colorFamily].base}
+    >
+      <ScrollContent
+        onScroll={({ nativeEvent }) =>
+          setIsHeroHidden(nativeEvent.contentOffset.y > heroHeight.current)
+        }
+      >
+        <VerdictHero
+          release={release}
+          onLayout={({ nativeEvent }) => {
+            heroHeight.current = nativeEvent.layout.height;
+          }}
+        />
+        <ChaseStatus release={release} />
+        <SectionHeader
+          title="Sold prices"
+          detail={`Last ${SALES_WINDOW_DAYS} days`}
+        />
+        <SuperPriceNotice release={release} />
+        <PriceRanges releaseId={releaseId} />
+        <RecentSales releaseId={releaseId} />
+        <SectionHeader title="About this release" />
+        <BaseCodeCard release={release} />
+        <ReleaseDetails release={release} />
+      </ScrollContent>
+      <ActionBar
+        actions={[
+          {
+            label: 'Add to garage',
+            icon: Plus,
+            variant: 'secondary',
+            onPress: () => navigation.navigate('GarageItem', { releaseId }),
+          },
+          {
+            label: 'Check Super',
+            icon: Sparkles,
+            onPress: () => navigation.navigate('SuperCheck', { releaseId }),
+          },
+        ]}
+      />
+    </StackScreen>
+  );
 }

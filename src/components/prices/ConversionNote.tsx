@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { describeConversions } from '../../domain/conversionNotes';
-import type { ConditionPrices } from '../../domain/prices';
+import type { CompGroup } from '../../domain/prices';
 import { useCurrencySettings } from '../../hooks/useCurrency';
 import { AppText } from '../common/AppText';
 
@@ -9,7 +9,7 @@ import { AppText } from '../common/AppText';
 export function ConversionNote({
   groups,
 }: {
-  groups: ConditionPrices[];
+  groups: CompGroup[];
 }): ReactElement | null {
   const settings = useCurrencySettings();
   const sentences = settings ? describeConversions(groups, settings) : [];

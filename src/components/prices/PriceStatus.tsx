@@ -7,18 +7,7 @@ import { formatDateTime } from '../../domain/dates';
 import type { Prices } from '../../hooks/usePrices';
 import { AppText } from '../common/AppText';
 import { Notice } from '../common/Notice';
-
-/** The texts for prices that can be neither fetched nor read from the cache. */
-export const UNAVAILABLE_TEXTS = {
-  offline: {
-    title: 'Offline – prices unavailable',
-    message: "They'll load when you're back online.",
-  },
-  failed: {
-    title: 'Prices unavailable',
-    message: "We couldn't load the sales.",
-  },
-};
+import { UNAVAILABLE_TEXTS } from './priceTexts';
 
 /** Explains why `prices` are cached or absent. Fresh prices render nothing. */
 export function PriceStatus({

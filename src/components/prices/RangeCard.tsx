@@ -3,7 +3,11 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { colors, spacing } from '../../constants/theme';
 import { formatMoneyRange, formatShortMoney } from '../../domain/money';
-import { MIN_SALE_COUNT, type ConditionPrices } from '../../domain/prices';
+import {
+  listConvertedCents,
+  MIN_SALE_COUNT,
+  type ConditionPrices,
+} from '../../domain/prices';
 import { formatCount } from '../../domain/text';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
@@ -65,7 +69,7 @@ export function RangeCard({
 }
 
 function describeSaleCount({ comps, currency }: ConditionPrices): string {
-  const usableCount = comps.filter(comp => comp.convertedCents !== null).length;
+  const usableCount = listConvertedCents(comps).length;
   if (comps.length === 0) {
     return 'None on record.';
   }

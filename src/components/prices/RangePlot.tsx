@@ -4,7 +4,11 @@ import { View } from 'react-native';
 import Svg, { Circle, Line } from 'react-native-svg';
 
 import { colors } from '../../constants/theme';
-import type { Comp, PriceRange } from '../../domain/prices';
+import {
+  listConvertedCents,
+  type Comp,
+  type PriceRange,
+} from '../../domain/prices';
 
 const HEIGHT = 24;
 const CENTER_Y = HEIGHT / 2;
@@ -42,11 +46,8 @@ export function RangePlot({
 
   // Sales at the same position share a dot, which bounds the element count.
   function listDotPositions(isTrimmed: boolean): string[] {
-    const positions = comps
-      .filter(comp => comp.isTrimmed === isTrimmed)
-      .flatMap(comp => comp.convertedCents ?? [])
-      .map(getPosition);
-    return [...new Set(positions)];
+    const dotComps = comps.filter(comp => comp.isTrimmed === isTrimmed);
+    return [...new Set(listConvertedCents(dotComps).map(getPosition))];
   }
 
   const medianX = getPosition(range.medianCents);

@@ -4,7 +4,7 @@ import { cardStyles } from '../common/Card';
 export const RANGE_CARD_GAP = spacing.sm;
 
 /** The width of every JetBrains Mono glyph, as a fraction of the font size. */
-const GLYPH_WIDTH_RATIO = 0.6;
+export const GLYPH_WIDTH_RATIO = 0.6;
 
 const MIN_FONT_SIZE = 17;
 
