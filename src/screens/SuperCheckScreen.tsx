@@ -1,7 +1,15 @@
 import type { ReactElement } from 'react';
 
-import { StackScreen } from '../components/common/StackScreen';
+import { ReleaseLoader } from '../components/release/ReleaseLoader';
+import { SuperCheckFlow } from '../components/superCheck/SuperCheckFlow';
+import type { StackRouteProps } from '../navigation/routes';
 
-export function SuperCheckScreen(): ReactElement {
-  return <StackScreen title="SuperCheck">{null}</StackScreen>;
+export function SuperCheckScreen({
+  route,
+}: StackRouteProps<'SuperCheck'>): ReactElement {
+  return (
+    <ReleaseLoader releaseId={route.params.releaseId}>
+      {release => <SuperCheckFlow key={release.id} release={release} />}
+    </ReleaseLoader>
+  );
 }

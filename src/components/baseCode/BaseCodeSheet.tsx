@@ -1,14 +1,20 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import baseImage from '../../assets/references/base.webp';
 import { fonts } from '../../constants/theme';
 import { isPartialBaseCode, parseBaseCode } from '../../domain/baseCode';
-import { AppText } from '../common/AppText';
 import { Sheet } from '../common/Sheet';
 import { TextField } from '../common/TextField';
+import { Diagram } from '../superCheck/Diagram';
 import { BaseCodeResult } from './BaseCodeResult';
 
 const FORMAT_ERROR = 'Enter one letter and a week from 01 to 53, like S21.';
+
+const BASE_LEGEND = [
+  'The code: a letter for the year it was made, then the week. Its position varies.',
+  'A factory rivet is smooth and evenly rolled over.',
+];
 
 interface BaseCodeSheetProps {
   knownCodes: string[];
@@ -43,11 +49,7 @@ export function BaseCodeSheet({
       {baseCode && (
         <BaseCodeResult baseCode={baseCode} knownCodes={knownCodes} />
       )}
-      <AppText variant="caption" color="textSecondary">
-        Turn the car over and look for a small stamp: a letter for the year,
-        then two digits for the week. A car is often made the year before its
-        release.
-      </AppText>
+      <Diagram source={baseImage} legend={BASE_LEGEND} />
     </Sheet>
   );
 }

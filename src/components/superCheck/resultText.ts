@@ -10,7 +10,15 @@ import {
   isOnSuperList,
   type Answer,
   type Answers,
+  type SuperResult,
 } from '../../domain/superCheck';
+import { joinParts } from '../../domain/text';
+
+export const RESULT_TITLES: Record<SuperResult, string> = {
+  yes: "It's a Super",
+  no: 'Not a Super',
+  cantTell: "Can't tell yet",
+};
 
 export const ANSWER_LABELS: Record<Answer, string> = {
   yes: 'Yes',
@@ -60,4 +68,11 @@ export function describeReason(
   }
   const qualifier = isListIncomplete ? ' so far' : '';
   return `This release isn't on the ${release.year} Super list${qualifier}.`;
+}
+
+/** Returns the caption of the row that shows `release` on a result. */
+export function describeVersion(release: Release): string {
+  return isOnSuperList(release)
+    ? `Official ${release.year} list entry`
+    : joinParts([release.year, release.color]);
 }

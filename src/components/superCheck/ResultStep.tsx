@@ -1,0 +1,119 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import type { Release } from '../../domain/catalog';
+import { listCaveats } from '../../domain/superCaveats';
+import {
+  filterTells,
+  type Answers,
+  type SuperResult,
+  type Tell,
+} from '../../domain/superCheck';
+import {
+  suggestOtherVersions,
+  type SuperVersions,
+} from '../../domain/superVersions';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { BaseCodeCard } from '../baseCode/BaseCodeCard';
+import { Notice } from '../common/Notice';
+import { ScrollContent } from '../common/ScrollContent';
+import { SectionHeader } from '../common/SectionHeader';
+import { PriceRanges } from '../prices/PriceRanges';
+import { CaveatList } from './CaveatList';
+import { EvidenceCard } from './EvidenceCard';
+import { ListEntry } from './ListEntry';
+import { RecheckAdvice } from './RecheckAdvice';
+import { ResultActions } from './ResultActions';
+import { ResultHeader } from './ResultHeader';
+import { describeReason, RESULT_TITLES } from './resultText';
+import { VersionComparison } from './VersionComparison';
+
+const SAVE_ERROR_TITLE = "Couldn't save this check";
+
+interface ResultStepProps {
+  release: Release;
+  versions: SuperVersions | null;
+  isListIncomplete: boolean;
+  answers: Answers;
+  result: SuperResult;
+  hasSaveFailed: boolean;
+  onRetrySave: () => void;
+  onRecheck: (tell: Tell) => void;
+}
+
+export function ResultStep({
+  release,
+  versions,
+  isListIncomplete,
+  answers,
+  result,
+  hasSaveFailed,
+  onRetrySave,
+  onRecheck,
+}: ResultStepProps): ReactElement {
+  const navigation = useNavigation();
+  const reason = describeReason(release, answers, isListIncomplete);
+  const openTells = result === 'cantTell' ? filterTells(answers, 'unsure') : [];
+  const otherVersions = suggestOtherVersions(release, answers, versions);
+
+  // The error notice interrupts the announcement, so a failure repeats it.
+  const summary = `${RESULT_TITLES[result]}. ${reason}`;
+  useAnnouncement(hasSaveFailed ? `${summary} ${SAVE_ERROR_TITLE}.` : summary);
+
+  /** Opens the Verdict of `version` without using an identification. */
+  function openVersion(version: Release): void {
+    navigation.dispatch(
+      StackActions.push('Verdict', { releaseId: version.id }),
+    );
+  }
+
+  return (
+    <>
+      <ScrollContent>
+        <ResultHeader release={release} result={result} reason={reason} />
+        {hasSaveFailed && (
+          <Notice
+            tone="error"
+            title={SAVE_ERROR_TITLE}
+            message="It will be gone when you leave."
+            action={{ label: 'Save again', onPress: onRetrySave }}
+          />
+        )}
+        {openTells.map(tell => (
+          <RecheckAdvice key={tell} tell={tell} versions={versions} />
+        ))}
+        <EvidenceCard
+          release={release}
+          versions={versions}
+          answers={answers}
+          onRecheck={onRecheck}
+        />
+        {otherVersions.length > 0 ? (
+          <VersionComparison
+            checkedRelease={release}
+            otherVersions={otherVersions}
+            onOpenVersion={openVersion}
+          />
+        ) : (
+          <ListEntry release={release} versions={versions} />
+        )}
+        {result === 'yes' && (
+          <>
+            <SectionHeader title="Sold prices" />
+            <PriceRanges releaseId={release.id} />
+          </>
+        )}
+        <CaveatList caveats={listCaveats(release, answers, isListIncomplete)} />
+        {result !== 'no' && <BaseCodeCard release={release} />}
+      </ScrollContent>
+      <ResultActions
+        release={release}
+        result={result}
+        openTell={openTells[0]}
+        otherVersion={otherVersions[0]}
+        onRecheck={onRecheck}
+        onOpenVersion={openVersion}
+      />
+    </>
+  );
+}
