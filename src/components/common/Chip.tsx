@@ -36,7 +36,7 @@ export function Chip({
       style={[styles.chip, isActive && styles.active]}
     >
       {LeadingIcon && <LeadingIcon size={16} color={colors[color]} />}
-      <AppText variant="captionStrong" color={color}>
+      <AppText variant="captionStrong" color={color} style={styles.label}>
         {label}
       </AppText>
       {TrailingIcon && <TrailingIcon size={16} color={colors[color]} />}
@@ -50,6 +50,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
+    maxWidth: '100%',
     minHeight: sizes.touchTarget,
     paddingHorizontal: 14,
     borderRadius: radii.pill,
@@ -57,6 +58,7 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  label: { flexShrink: 1 },
   active: {
     borderColor: applyOpacity(colors.accent, 0.5),
     backgroundColor: applyOpacity(colors.accent, 0.14),

@@ -20,6 +20,8 @@ interface ReleaseRowProps extends Omit<PressableProps, 'style' | 'children'> {
   release: Release;
   /** Replaces the year and color below the name. */
   caption?: string;
+  /** Adds the series, which tells apart the releases of one casting and year. */
+  showsSeries?: boolean;
   /** Replaces the result of `useReleaseBadges`. */
   badges?: BadgeProps[];
   /** Replaces the chevron of a pressable row. */
@@ -31,6 +33,7 @@ interface ReleaseRowProps extends Omit<PressableProps, 'style' | 'children'> {
 export function ReleaseRow({
   release,
   caption = joinParts([release.year, release.color]),
+  showsSeries = false,
   badges,
   trailing,
   isHighlighted = false,
@@ -39,6 +42,7 @@ export function ReleaseRow({
   const isCompact = useIsCompact();
   const defaultBadges = useReleaseBadges(release);
   const visibleBadges = badges ?? defaultBadges;
+  const series = showsSeries ? release.series : null;
   const style = [
     cardStyles.card,
     styles.row,
@@ -57,6 +61,11 @@ export function ReleaseRow({
         <AppText variant="caption" color="textSecondary" numberOfLines={2}>
           {caption}
         </AppText>
+        {series !== null && (
+          <AppText variant="caption" color="textSecondary" numberOfLines={2}>
+            {series}
+          </AppText>
+        )}
         <ReleaseTags toyNumber={release.toyNumber} badges={visibleBadges} />
       </View>
     </>
@@ -73,6 +82,7 @@ export function ReleaseRow({
     [
       release.castingName,
       caption,
+      series,
       release.toyNumber,
       ...visibleBadges.map(badge => badge.label),
     ],
