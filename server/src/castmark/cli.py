@@ -13,10 +13,12 @@ from castmark.database import describe_database_error
 from castmark.errors import OperatorError
 from castmark.main import create_app
 from castmark.provisioning import migrate_database
+from castmark.sales.commands import sales_cli
 from castmark.settings import Settings
 
 cli = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
 cli.add_typer(catalog_cli, name="catalog")
+cli.add_typer(sales_cli, name="sales")
 
 
 @cli.callback()

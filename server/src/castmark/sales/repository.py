@@ -3,32 +3,30 @@
 from collections.abc import Sequence
 from datetime import date, timedelta
 
-from sqlalchemy import select
+from sqlalchemy import text
 from sqlalchemy.orm import Session
-
-from castmark.catalog.models import ReleaseRow
-from castmark.sales.models import SaleRow
-from castmark.sales.schemas import Sale
 
 PRICE_WINDOW = timedelta(days=180)
 
+# PostgreSQL renders `schemas.Sale`, which avoids two Python objects for each sale.
+_SELECT_SALES_JSON = text("""
+    SELECT releases.id, (
+        SELECT array_to_json(coalesce(array_agg(sale ORDER BY "soldAt" DESC, id COLLATE "C"), '{}'))
+        FROM (
+            SELECT id, condition, sold_at AS "soldAt", price::text, currency, url, true AS clean
+            FROM sales
+            WHERE release_id = releases.id AND sold_at >= :first_date
+        ) AS sale
+    )::text AS sales_json
+    FROM unnest(CAST(:release_ids AS text[])) AS requested (id)
+    JOIN releases USING (id)
+""")
 
-def load_recent_sales(
+
+def load_recent_sales_json(
     session: Session, release_ids: Sequence[str], today: date
-) -> dict[str, list[Sale]]:
-    """Load the sales within PRICE_WINDOW, newest first, of each release that the catalog holds."""
-    is_recent_sale = (SaleRow.release_id == ReleaseRow.id) & (
-        SaleRow.sold_at >= today - PRICE_WINDOW
-    )
-    statement = (
-        select(ReleaseRow.id, SaleRow)
-        .outerjoin(SaleRow, is_recent_sale)
-        .where(ReleaseRow.id.in_(release_ids))
-        .order_by(SaleRow.sold_at.desc(), SaleRow.id)
-    )
-    sales_by_release: dict[str, list[Sale]] = {}
-    for release_id, row in session.execute(statement):
-        sales = sales_by_release.setdefault(release_id, [])
-        if row is not None:
-            sales.append(Sale.model_validate({**vars(row), "clean": True}))
-    return sales_by_release
+) -> dict[str, str]:
+    """Map each known release id to a JSON array of its sales within PRICE_WINDOW, newest first."""
+    parameters = {"release_ids": sorted(set(release_ids)), "first_date": today - PRICE_WINDOW}
+    rows = session.execute(_SELECT_SALES_JSON, parameters)
+    return {row.id: row.sales_json for row in rows}

@@ -1,5 +1,6 @@
 """Price routes."""
 
+import json
 from http import HTTPStatus
 from typing import Annotated
 
@@ -8,8 +9,8 @@ from pydantic import StringConstraints
 
 from castmark.database import RequestSession
 from castmark.sales.dates import get_utc_date
-from castmark.sales.repository import load_recent_sales
-from castmark.sales.schemas import BatchPricesReply, PricesReply, ReleaseSales
+from castmark.sales.repository import load_recent_sales_json
+from castmark.sales.schemas import BatchPricesReply, PricesReply
 from castmark.schemas import ErrorReply
 
 MAX_BATCH_SIZE = 100
@@ -23,35 +24,34 @@ router = APIRouter(tags=["prices"])
 
 @router.get(
     "/prices/{releaseId}",
+    response_model=PricesReply,
     responses={HTTPStatus.NOT_FOUND: {"model": ErrorReply, "description": "Unknown release"}},
 )
 def get_prices(
-    session: RequestSession,
-    response: Response,
-    release_id: Annotated[ReleaseId, Path(alias="releaseId")],
-) -> PricesReply:
+    session: RequestSession, release_id: Annotated[ReleaseId, Path(alias="releaseId")]
+) -> Response:
     """Return the release's clean sales of the last 180 days, newest first."""
-    sales = load_recent_sales(session, [release_id], get_utc_date()).get(release_id)
-    if sales is None:
+    sales_json = load_recent_sales_json(session, [release_id], get_utc_date()).get(release_id)
+    if sales_json is None:
         raise HTTPException(HTTPStatus.NOT_FOUND, "releaseId is not in the catalog.")
-    response.headers.update(CACHE_HEADERS)
-    return PricesReply(sales=sales)
+    return _build_response(f'{{"sales":{sales_json}}}')
 
 
-@router.get("/prices")
+@router.get("/prices", response_model=BatchPricesReply)
 def get_batch_prices(
     session: RequestSession,
-    response: Response,
     release_ids: Annotated[
         list[ReleaseId], Query(alias="releaseId", min_length=1, max_length=MAX_BATCH_SIZE)
     ],
-) -> BatchPricesReply:
+) -> Response:
     """Return the clean sales of the last 180 days for each release. Unknown ids are omitted."""
-    sales_by_release = load_recent_sales(session, release_ids, get_utc_date())
-    response.headers.update(CACHE_HEADERS)
-    return BatchPricesReply(
-        releases=[
-            ReleaseSales(release_id=release_id, sales=sales)
-            for release_id, sales in sales_by_release.items()
-        ]
+    sales_json_by_release_id = load_recent_sales_json(session, release_ids, get_utc_date())
+    entries = ",".join(
+        f'{{"releaseId":{json.dumps(release_id)},"sales":{sales_json}}}'
+        for release_id, sales_json in sales_json_by_release_id.items()
     )
+    return _build_response(f'{{"releases":[{entries}]}}')
+
+
+def _build_response(content: str) -> Response:
+    return Response(content, media_type="application/json", headers=CACHE_HEADERS)

@@ -1,0 +1,91 @@
+"""Selects the one release that a title describes."""
+
+from collections.abc import Iterator, Sequence
+from typing import NamedTuple
+
+from castmark.catalog.grouping import group_by
+from castmark.sales.matching.candidate import Candidate
+from castmark.sales.matching.checks import Check, select_checks
+from castmark.sales.matching.claims import Claims, build_claims
+from castmark.sales.matching.mentions import Mentions
+from castmark.sales.matching.vocabulary import MAKE_WORDS, MINOR_WORDS
+
+
+class _Fit(NamedTuple):
+    """A release that the title does not contradict."""
+
+    candidate: Candidate
+    claims: Claims
+    # The title words that the attributes of the release explain.
+    evidence: set[str]
+
+    def collect_explained_words(self) -> set[str]:
+        return (self.evidence | self.claims.name_match.title_words) - MAKE_WORDS
+
+
+class ReleaseSelector:
+    def __init__(self, candidates: Sequence[Candidate]) -> None:
+        self._candidates_by_casting_id = group_by(candidates, lambda item: item.release.casting_id)
+        self._candidates_by_year_by_casting_id = {
+            casting_id: group_by(group, lambda item: item.year)
+            for casting_id, group in self._candidates_by_casting_id.items()
+        }
+
+    def select_candidate(self, mentions: Mentions) -> Candidate | None:
+        """Return the release that explains every title word that any other explains, and more."""
+        fits = list(self._iterate_fits(mentions))
+        if not fits:
+            return None
+        *other_fits, best_fit = sorted(fits, key=lambda fit: len(fit.collect_explained_words()))
+        best_words = best_fit.collect_explained_words()
+        is_unique = all(fit.collect_explained_words() < best_words for fit in other_fits)
+        return best_fit.candidate if is_unique and _has_enough_evidence(best_fit) else None
+
+    def _iterate_fits(self, mentions: Mentions) -> Iterator[_Fit]:
+        """Yield the fits whose name, year and series explain the title's best casting name."""
+        checks = select_checks(mentions)
+        best_words = mentions.name_matches[0].title_words
+        required_words = (best_words - MINOR_WORDS) or best_words
+        release_words = mentions.series_words.union(mentions.title.year_words)
+        for match in mentions.name_matches:
+            remaining_words = required_words - match.title_words
+            if not remaining_words <= release_words:
+                continue
+            claims = build_claims(mentions, match)
+            for candidate in self._get_candidates(claims):
+                evidence = _collect_evidence(checks, claims, candidate)
+                if evidence is not None and remaining_words - evidence <= {str(candidate.year - 1)}:
+                    yield _Fit(candidate, claims, evidence)
+
+    def _get_candidates(self, claims: Claims) -> list[Candidate]:
+        """Return the casting's releases, limited to those within a year of any claimed year."""
+        casting_id = claims.name_match.name.casting_id
+        if not claims.release_years:
+            return self._candidates_by_casting_id[casting_id]
+        candidates_by_year = self._candidates_by_year_by_casting_id[casting_id]
+        years = {year + offset for year in claims.release_years for offset in (-1, 0, 1)}
+        return [candidate for year in years for candidate in candidates_by_year.get(year, ())]
+
+
+def _collect_evidence(checks: list[Check], claims: Claims, candidate: Candidate) -> set[str] | None:
+    """Return the title words that `candidate` explains, or None if any check fails."""
+    evidence: set[str] = set()
+    for check in checks:
+        words = check(claims, candidate)
+        if words is None:
+            return None
+        evidence |= words
+    return evidence
+
+
+def _has_enough_evidence(fit: _Fit) -> bool:
+    """Require more evidence the less of the casting name the title has."""
+    title, match = fit.claims.title, fit.claims.name_match
+    if not match.missing_words:
+        return True
+    missing_count = len(match.name.distinctive_words & match.missing_words)
+    if 2 * missing_count < len(match.name.distinctive_words):
+        return bool(fit.evidence)
+    has_number = fit.claims.toy_number_words or fit.evidence.intersection(title.fraction_by_word)
+    has_make = match.title_words & MAKE_WORDS
+    return bool(has_number or title.chase_claim or (has_make and len(fit.evidence) > 1))
