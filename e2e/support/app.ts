@@ -85,3 +85,12 @@ export function expectText(page: Page, text: string | RegExp) {
     page.getByText(text).filter({ visible: true }).first(),
   ).toBeVisible();
 }
+
+/** Scrolls `text` to the top of its scroll view, or as near as the content allows. */
+export function scrollToText(page: Page, text: string | RegExp) {
+  return page
+    .getByText(text)
+    .filter({ visible: true })
+    .first()
+    .evaluate(element => element.scrollIntoView({ block: 'start' }));
+}
