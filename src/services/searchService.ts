@@ -27,7 +27,7 @@ interface TextMatches extends MatchPage {
   correctedText?: string;
 }
 
-export interface SearchPage extends Omit<TextMatches, 'releaseIds'> {
+export interface SearchResults extends Omit<TextMatches, 'releaseIds'> {
   releases: Release[];
 }
 
@@ -42,7 +42,7 @@ export async function searchReleases(
   executor: SqlExecutor,
   { text, filters }: SearchRequest,
   offset = 0,
-): Promise<SearchPage> {
+): Promise<SearchResults> {
   const page = { filters, offset };
   const { releaseIds, ...summary } =
     text.trim() === ''

@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+
+import { useIsPro } from '../../hooks/useEntitlement';
+import { useRemainingFreeCount } from '../../hooks/useQuota';
+import { AppText } from '../common/AppText';
+
+interface QuotaHintProps {
+  freeActivity: 'Browsing' | 'Comparing';
+}
+
+/** Tells a free user what opening a release costs. */
+export function QuotaHint({
+  freeActivity,
+}: QuotaHintProps): ReactElement | null {
+  const isPro = useIsPro();
+  const remainingCount = useRemainingFreeCount();
+  if (isPro || remainingCount === undefined) {
+    return null;
+  }
+  return (
+    <AppText variant="caption" color="textSecondary">
+      {`${freeActivity} is free. ${describeCost(remainingCount)}`}
+    </AppText>
+  );
+}
+
+function describeCost(remainingCount: number): string {
+  if (remainingCount <= 0) {
+    return 'No free identifications left. Opening a release needs Pro.';
+  }
+  return remainingCount === 1
+    ? 'Opening a release uses your last free identification.'
+    : `Opening a release uses 1 of your ${remainingCount} free identifications.`;
+}
