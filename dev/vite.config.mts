@@ -58,5 +58,7 @@ export default defineConfig({
   build: {
     outDir: path.resolve(ROOT_DIRECTORY, BUILD_DIRECTORY, 'preview'),
     emptyOutDir: true,
+    // tesseract.js requests its language data by a fixed file name.
+    rolldownOptions: { output: { assetFileNames: 'assets/[name][extname]' } },
   },
 });

@@ -5,7 +5,6 @@ import { createApi } from '../../src/services/api/client';
 import type { Services } from '../../src/services/types';
 import { createScenarioApi } from '../standIns/api';
 import { createFakeBilling } from '../standIns/billing';
-import { createFakeCameraPermission } from '../standIns/cameraPermission';
 import { createCannedApi } from '../standIns/cannedApi';
 import { buildNavigationState } from '../standIns/navigationState';
 import { createFakeNetwork } from '../standIns/network';
@@ -14,11 +13,22 @@ import {
   createBrowserDatabase,
   deleteBrowserDatabase,
 } from './browserDatabase';
+import {
+  createCameraSourceStore,
+  parseSourceName,
+} from './camera/cameraSource';
+import { CameraSourceControls } from './camera/CameraSourceControls';
+import { createPreviewCamera } from './camera/previewCamera';
+import { createTesseractRecognizer } from './camera/tesseractRecognizer';
 import { downloadFileSharing } from './fileSharing';
 import { ScenarioControls } from './ScenarioControls';
 import { createUrlScenario } from './urlScenario';
 
+const urlParameters = new URLSearchParams(window.location.search);
 const scenario = createUrlScenario();
+const cameraSourceStore = createCameraSourceStore(
+  parseSourceName(urlParameters.get('sample')),
+);
 const database = await createBrowserDatabase(scenario);
 const services: Services = {
   api: createScenarioApi(
@@ -27,20 +37,15 @@ const services: Services = {
     createCannedApi(database),
   ),
   billing: createFakeBilling(scenario),
-  camera: {
-    ...createFakeCameraPermission(scenario),
-    Viewfinder: () => null,
-    deletePhoto: async () => {},
-  },
+  camera: createPreviewCamera(scenario, cameraSourceStore),
   database,
   fileSharing: downloadFileSharing,
   haptics: { playFeedback: () => {} },
   network: createFakeNetwork(scenario),
   secureStorage: createFakeSecureStorage(scenario, localStorage),
-  textRecognizer: { recognizeLines: async () => [] },
+  textRecognizer: createTesseractRecognizer(scenario),
 };
 
-const urlParameters = new URLSearchParams(window.location.search);
 const navigationState = buildNavigationState(
   urlParameters.get('screen') ?? 'Scan',
   JSON.parse(urlParameters.get('params') ?? '{}'),
@@ -63,6 +68,8 @@ createRoot(document.getElementById('controls')!).render(
       The phone app with stand-ins for its camera, store and storage. Sales that
       link to example.com are samples, not real sales.
     </p>
+    <h2>Camera</h2>
+    <CameraSourceControls store={cameraSourceStore} />
     <h2>Scenario</h2>
     <ScenarioControls scenario={scenario} />
     <h2>Storage</h2>

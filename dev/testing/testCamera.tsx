@@ -1,9 +1,14 @@
 import { useEffect, useImperativeHandle } from 'react';
 import { View } from 'react-native';
 
-import type { Photo, ViewfinderProps } from '../../src/services/types/camera';
+import type {
+  CaptureOptions,
+  Photo,
+  ViewfinderProps,
+} from '../../src/services/types/camera';
 import { createFakeCameraPermission } from '../standIns/cameraPermission';
 import type { Scenario } from '../standIns/scenario';
+import { useSimulatedCameraError } from '../standIns/useSimulatedCameraError';
 
 export const TEST_PHOTO: Photo = {
   uri: 'file:///photo.jpg',
@@ -19,12 +24,13 @@ export const TEST_PHOTO: Photo = {
 /** A camera whose viewfinder has the test id "active-viewfinder" while it runs. */
 export function createTestCamera(scenario: Scenario) {
   const handle = {
-    capturePhoto: jest.fn(async () => TEST_PHOTO),
+    capturePhoto: jest.fn(async (_options: CaptureOptions) => TEST_PHOTO),
     focusAt: jest.fn(async () => {}),
   };
 
-  function Viewfinder({ ref, isActive, onReady }: ViewfinderProps) {
+  function Viewfinder({ ref, isActive, onReady, onError }: ViewfinderProps) {
     useImperativeHandle(ref, () => handle);
+    useSimulatedCameraError(scenario, onError);
     useEffect(() => {
       if (isActive) {
         onReady();

@@ -1,0 +1,105 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { applyOpacity, colors, fonts, spacing } from '../../constants/theme';
+import {
+  expandRect,
+  getCenter,
+  hasOverlap,
+  mapImageRectToView,
+  type Size,
+} from '../../domain/geometry';
+import type { PegMatch } from '../../domain/pegMatching';
+import { isConfirmed } from '../../domain/pegSession';
+import { joinParts } from '../../domain/text';
+import { useLayoutRect } from '../../hooks/useLayoutRect';
+import { AppText } from '../common/AppText';
+import { CHASE_BADGES } from '../release/releaseBadges';
+
+const OUTLINE_MARGIN = 8;
+
+interface MatchOutlineProps {
+  match: PegMatch;
+  imageSize: Size;
+  viewSize: Size;
+}
+
+/** Outlines recognized text: solid for a toy number, dashed for a name. */
+export function MatchOutline({
+  match,
+  imageSize,
+  viewSize,
+}: MatchOutlineProps): ReactElement | null {
+  const [labelRect, onLabelLayout] = useLayoutRect();
+  const textRect = mapImageRectToView(match.frame, imageSize, viewSize);
+  if (!hasOverlap(textRect, { ...viewSize, x: 0, y: 0 })) {
+    return null;
+  }
+
+  const { release } = match;
+  const isSolid = isConfirmed(match);
+  const badge = CHASE_BADGES[release.chaseKind ?? 'TH'];
+  const color = colors[badge.color];
+  const { x, y, width, height } = expandRect(textRect, OUTLINE_MARGIN);
+  const labelWidth = labelRect?.width ?? 0;
+  const labelLeft = Math.min(
+    Math.max(spacing.xs, getCenter(textRect).x - labelWidth / 2),
+    viewSize.width - labelWidth - spacing.xs,
+  );
+
+  return (
+    <>
+      <View
+        testID={`outline-${release.id}`}
+        style={[
+          styles.outline,
+          isSolid ? styles.solid : styles.dashed,
+          { left: x, top: y, width, height },
+          { borderColor: color, backgroundColor: applyOpacity(color, 0.12) },
+        ]}
+      />
+      <View
+        onLayout={onLabelLayout}
+        style={[
+          styles.label,
+          isSolid && { backgroundColor: color },
+          // A transform, unlike `left`, does not change the measured width.
+          {
+            bottom: viewSize.height - y,
+            transform: [{ translateX: labelLeft }],
+          },
+        ]}
+      >
+        <AppText variant="badge" color="textInverse" numberOfLines={1}>
+          {release.castingName}
+        </AppText>
+        <AppText
+          variant="badge"
+          color="textInverse"
+          numberOfLines={1}
+          style={styles.status}
+        >
+          {joinParts([isSolid ? badge.label : 'Flip to check', release.year])}
+        </AppText>
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  outline: { position: 'absolute', borderRadius: OUTLINE_MARGIN },
+  solid: { borderWidth: 3, borderStyle: 'solid' },
+  dashed: { borderWidth: 2, borderStyle: 'dashed' },
+  label: {
+    position: 'absolute',
+    left: 0,
+    alignItems: 'center',
+    maxWidth: '50%',
+    marginBottom: 3,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: 3,
+    borderRadius: OUTLINE_MARGIN,
+    backgroundColor: colors.textPrimary,
+  },
+  status: { fontFamily: fonts.medium },
+});

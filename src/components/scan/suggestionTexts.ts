@@ -1,0 +1,39 @@
+import type { SuggestedRelease } from '../../domain/suggestion';
+
+/** Says which text in the photo led to a suggestion. */
+export function describeMatch({
+  release,
+  matchReason,
+}: SuggestedRelease): string {
+  switch (matchReason) {
+    case 'toyNumber':
+      return `Read ${release.toyNumber ?? 'the toy number'}`;
+    case 'collectorNumber':
+      return `Read ${release.collectorNumber ?? 'the collector number'}`;
+    case 'castingNumber':
+      return 'Read the number on the base';
+    case 'baseCode':
+      return 'Read the base code';
+    case 'castingName':
+    case 'sameCasting':
+      return 'Read the name';
+  }
+}
+
+/** Says what choosing one of `suggestions` costs on the free tier. */
+export function describeFreeTierCost(
+  suggestions: SuggestedRelease[],
+  remainingCount: number,
+): string {
+  const freeCount = suggestions.filter(item => item.isFreeToReopen).length;
+  if (freeCount === suggestions.length) {
+    return 'Reopening a car within 24 hours is free.';
+  }
+  const choice = freeCount > 0 ? 'Choosing a new one' : 'Choosing one';
+  if (remainingCount === 0) {
+    return `No free identifications left. ${choice} needs Pro.`;
+  }
+  return remainingCount === 1
+    ? `${choice} uses your last free identification.`
+    : `${choice} uses 1 of your ${remainingCount} free identifications.`;
+}
