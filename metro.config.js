@@ -9,7 +9,7 @@ config.cacheVersion = `apiUrl=${process.env.EXPO_PUBLIC_API_URL}`;
 // Every debug build can reach Metro, so Metro forwards `/api` to the
 // development server, which listens on the loopback interface only.
 const proxyApiRequest = createProxyMiddleware({
-  target: 'http://127.0.0.1:8000',
+  target: `http://127.0.0.1:${process.env.API_PORT ?? 8000}`,
   pathFilter: '/api/',
   pathRewrite: { '^/api': '' },
 });
