@@ -1,6 +1,8 @@
 import { formatISO } from 'date-fns/formatISO';
 import { subDays } from 'date-fns/subDays';
 
+import type { CurrencySettings } from '../../src/domain/currency';
+import { summarizePrices } from '../../src/domain/prices';
 import type { Sale } from '../../src/domain/sale';
 
 /** Builds one sale for each price: the first sold yesterday, each next a day earlier. */
@@ -21,4 +23,15 @@ export function buildSales(
     clean: true,
     ...overrides,
   }));
+}
+
+/** Summarizes `sales` as fetched now, by default in USD without exchange rates. */
+export function summarizeSales(
+  sales: Sale[],
+  settings: Partial<CurrencySettings> = {},
+) {
+  return summarizePrices(
+    { releaseId: 'HKL08', sales, fetchedAt: Date.now() },
+    { displayCurrency: 'USD', exchangeRates: null, ...settings },
+  );
 }
