@@ -17,8 +17,8 @@ export function isCorrectable(word: string): boolean {
   return CORRECTABLE_WORD_PATTERN.test(word);
 }
 
-/** Lists how the intended term can start: as `word` does, or with an edit there. */
-export function listCandidatePrefixes(word: string): string[] {
+/** Lists the words that are one edit from `word` and have another first letter. */
+export function listFirstLetterEdits(word: string): string[] {
   const firstLetter = word.charAt(0);
   const remainder = word.slice(1);
   const editedWords = [
@@ -26,10 +26,7 @@ export function listCandidatePrefixes(word: string): string[] {
     word.charAt(1) + firstLetter + word.slice(2),
     ...ALPHABET.flatMap(letter => [letter + remainder, letter + word]),
   ];
-  return [
-    firstLetter,
-    ...editedWords.filter(edited => !edited.startsWith(firstLetter)),
-  ];
+  return editedWords.filter(edited => !edited.startsWith(firstLetter));
 }
 
 /** Returns the `terms` that resemble `word`, closest first. Ties keep their order. */

@@ -5,13 +5,12 @@ import {
   combineAlternatives,
   correctToyNumber,
   isCorrectable,
-  listCandidatePrefixes,
   rankSimilarTerms,
 } from '../domain/spelling';
 import { loadReleases } from './database/releaseRepository';
 import {
   hasTermWithPrefix,
-  loadTermsWithPrefixes,
+  loadCandidateTerms,
 } from './database/searchIndexRepository';
 import {
   findByFilters,
@@ -103,9 +102,5 @@ async function loadAlternatives(
   if (!isCorrectable(word) || (await hasTermWithPrefix(executor, word))) {
     return [word];
   }
-  const prefixes = listCandidatePrefixes(word);
-  return rankSimilarTerms(
-    word,
-    await loadTermsWithPrefixes(executor, prefixes),
-  );
+  return rankSimilarTerms(word, await loadCandidateTerms(executor, word));
 }

@@ -24,11 +24,29 @@ export async function installBundledCatalog(database: Database): Promise<void> {
   }
   await database.runWithBundledCatalog(() =>
     database.runTransaction(async transaction => {
-      await copyBundledTables(transaction);
+      await runWithoutReleaseIndexes(transaction, copyBundledTables);
       await indexBundledCastings(transaction);
       await saveStoredValue(transaction, CATALOG_VERSION, bundledVersion);
     }),
   );
+}
+
+/** Creating an index after a bulk insert is faster than maintaining it during one. */
+async function runWithoutReleaseIndexes(
+  transaction: SqlExecutor,
+  operation: (transaction: SqlExecutor) => Promise<void>,
+): Promise<void> {
+  const indexes = await transaction.execute<{ name: string; sql: string }>(
+    `SELECT name, sql FROM main.sqlite_schema
+     WHERE type = 'index' AND tbl_name = 'releases' AND sql IS NOT NULL`,
+  );
+  for (const { name } of indexes) {
+    await transaction.execute(`DROP INDEX main.${name}`);
+  }
+  await operation(transaction);
+  for (const { sql } of indexes) {
+    await transaction.execute(sql);
+  }
 }
 
 async function copyBundledTables(transaction: SqlExecutor): Promise<void> {

@@ -70,8 +70,9 @@ export async function loadCatalogYearRange(
   executor: SqlExecutor,
 ): Promise<YearRange | null> {
   const [range] = await executor.execute<YearRange>(
-    `SELECT min(year) AS firstYear, max(year) AS lastYear FROM releases
-     WHERE NOT is_retired HAVING count(*) > 0`,
+    `SELECT oldest.year AS firstYear, newest.year AS lastYear
+     FROM (SELECT year FROM releases ORDER BY year LIMIT 1) AS oldest,
+       (SELECT year FROM releases ORDER BY year DESC LIMIT 1) AS newest`,
   );
   return range ?? null;
 }

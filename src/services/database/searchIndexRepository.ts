@@ -1,5 +1,6 @@
 import { buildExactKey, buildSearchTerms } from '../../domain/searchTerms';
 import { splitWords } from '../../domain/searchText';
+import { listFirstLetterEdits } from '../../domain/spelling';
 import type { SqlExecutor } from '../types/database';
 import { upsertRows } from './bulkWrite';
 
@@ -65,17 +66,20 @@ export async function hasTermWithPrefix(
   return rows.length > 0;
 }
 
-/** Loads the terms that start with one of `prefixes`, most frequent first. */
-export async function loadTermsWithPrefixes(
+/** Loads the terms that a mistyped `word` could stand for, most frequent first. */
+export async function loadCandidateTerms(
   executor: SqlExecutor,
-  prefixes: string[],
+  word: string,
 ): Promise<string[]> {
   const [row] = await executor.execute<{ terms: string }>(
     `SELECT json_group_array(term) AS terms FROM (
-       SELECT term FROM json_each(?) AS prefix
-       CROSS JOIN search_terms ON ${buildPrefixCondition('term', 'prefix.value')}
-       GROUP BY term ORDER BY count(*) DESC, length(term))`,
-    [JSON.stringify(prefixes)],
+       SELECT term, count(*) AS frequency FROM search_terms
+       WHERE ${buildPrefixCondition('term', '?1')} GROUP BY term
+       UNION ALL
+       SELECT term, count(*) FROM search_terms
+       WHERE term IN (SELECT value FROM json_each(?2)) GROUP BY term
+       ORDER BY frequency DESC, term)`,
+    [word.charAt(0), JSON.stringify(listFirstLetterEdits(word))],
   );
   return JSON.parse(row?.terms ?? '[]');
 }

@@ -1,10 +1,11 @@
-import type { SearchFilters } from '../../domain/searchFilters';
+import { listYears, type SearchFilters } from '../../domain/searchFilters';
 import {
   selectRequiredWords,
   type SearchQuery,
 } from '../../domain/searchQuery';
 import { buildExactKey } from '../../domain/searchTerms';
 import type { SqlExecutor, SqlValue } from '../types/database';
+import { loadCatalogYearRange } from './releaseRepository';
 import { buildPrefixCondition } from './searchIndexRepository';
 
 export const SEARCH_PAGE_SIZE = 30;
@@ -29,8 +30,10 @@ const ALIAS_RANKS = [RANKS.exactAliasAndColor, RANKS.exactAlias];
 const MATCH_COLUMNS = 'releases.rowid AS row_id, year, casting_id, toy_number';
 
 // A release without a toy number is often only announced, so it ends its year.
-const RESULT_ORDER =
+const YEAR_ORDER =
   'year DESC, toy_number IS NULL, casting_id, toy_number, row_id';
+
+const RANKED_ORDER = `rank, ${YEAR_ORDER}`;
 
 export interface PageRequest {
   filters: SearchFilters;
@@ -53,7 +56,7 @@ export function findByQuery(
   query: SearchQuery,
   page: PageRequest,
 ): Promise<MatchPage> {
-  return findMatches(executor, page, bindValue => {
+  return findMatches(executor, page, RANKED_ORDER, bindValue => {
     const toyNumbers = query.toyNumbers.map(bindValue).join(', ');
     const hasYear = `year = ${bindValue(query.year ?? null)}`;
     const hasColor = `color_family = ${bindValue(query.colorFamily ?? null)}`;
@@ -78,31 +81,35 @@ export function findByToyNumberPrefix(
   prefix: string,
   page: PageRequest,
 ): Promise<MatchPage> {
-  return findUnrankedMatches(executor, page, bindValue =>
-    buildPrefixCondition('toy_number', bindValue(prefix)),
-  );
-}
-
-export function findByFilters(
-  executor: SqlExecutor,
-  page: PageRequest,
-): Promise<MatchPage> {
-  return findUnrankedMatches(executor, page, () => 'TRUE');
-}
-
-function findUnrankedMatches(
-  executor: SqlExecutor,
-  page: PageRequest,
-  buildCondition: (bindValue: BindValue) => string,
-): Promise<MatchPage> {
   return findMatches(
     executor,
     page,
+    RANKED_ORDER,
+    bindValue => `
+      matches AS NOT MATERIALIZED (
+        SELECT ${RANKS.toyNumber} AS rank, ${MATCH_COLUMNS} FROM releases
+        WHERE ${buildPrefixCondition('toy_number', bindValue(prefix))}
+          AND ${buildFilterCondition(page.filters, bindValue)})`,
+  );
+}
+
+export async function findByFilters(
+  executor: SqlExecutor,
+  page: PageRequest,
+): Promise<MatchPage> {
+  // A list of years, unlike a range, lets SQLite seek each year's color in the index.
+  const range =
+    page.filters.yearRange ?? (await loadCatalogYearRange(executor));
+  const years = range ? listYears(range) : [];
+  return findMatches(
+    executor,
+    page,
+    YEAR_ORDER,
     bindValue => `
       matches AS NOT MATERIALIZED (
         SELECT NULL AS rank, ${MATCH_COLUMNS} FROM releases
-        WHERE ${buildCondition(bindValue)}
-          AND ${buildFilterCondition(page.filters, bindValue)})`,
+        WHERE year IN (${years.map(bindValue).join(', ')})
+          AND ${buildFilterCondition({ ...page.filters, yearRange: undefined }, bindValue)})`,
   );
 }
 
@@ -110,6 +117,7 @@ function findUnrankedMatches(
 async function findMatches(
   executor: SqlExecutor,
   { offset }: PageRequest,
+  order: string,
   buildTables: (bindValue: BindValue) => string,
 ): Promise<MatchPage> {
   const parameters: SqlValue[] = [];
@@ -121,11 +129,11 @@ async function findMatches(
   }>(
     `WITH ${buildTables(bindValue)},
      page AS MATERIALIZED (
-       SELECT * FROM matches ORDER BY rank, ${RESULT_ORDER}
+       SELECT * FROM matches ORDER BY ${order}
        LIMIT ${SEARCH_PAGE_SIZE} OFFSET ${bindValue(offset)})
      SELECT (SELECT id FROM releases WHERE rowid = row_id) AS id, rank,
        (SELECT count(*) FROM matches) AS totalCount
-     FROM page ORDER BY rank, ${RESULT_ORDER}`,
+     FROM page ORDER BY ${order}`,
     parameters,
   );
   return {
@@ -147,6 +155,12 @@ function buildCastingSelect(query: SearchQuery, bindValue: BindValue): string {
   const matchAbsence = (word: string | undefined): string =>
     word === undefined ? 'FALSE' : `NOT ${matchPrefixes('all_terms', [word])}`;
   const exactKeys = [buildExactKey(query.words)];
+  const [longestWord = ''] = requiredWords;
+  // As a prefix, one character would match up to a third of the catalog.
+  const candidateCondition =
+    longestWord.length === 1
+      ? `term = ${bindValue(longestWord)}`
+      : buildPrefixCondition('term', bindValue(longestWord));
 
   return `
     SELECT casting_id,
@@ -163,8 +177,7 @@ function buildCastingSelect(query: SearchQuery, bindValue: BindValue): string {
       END AS rank
     FROM search_keys
     WHERE ${matchPrefixes('all_terms', requiredWords)} AND casting_id IN (
-      SELECT casting_id FROM search_terms
-      WHERE ${buildPrefixCondition('term', bindValue(requiredWords[0] ?? null))})`;
+      SELECT casting_id FROM search_terms WHERE ${candidateCondition})`;
 }
 
 function buildFilterCondition(
