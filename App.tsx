@@ -8,6 +8,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ErrorFallback } from './src/components/app/ErrorFallback';
 import { StartupGate } from './src/components/app/StartupGate';
+import { ToastProvider } from './src/components/app/ToastProvider';
 import { colors } from './src/constants/theme';
 import { ServicesContext } from './src/context/ServicesContext';
 import { createQueryClient } from './src/hooks/queryClient';
@@ -39,7 +40,9 @@ export function App({
               onReset={() => queryClient.clear()}
             >
               <StartupGate>
-                <RootNavigator initialState={initialNavigationState} />
+                <ToastProvider>
+                  <RootNavigator initialState={initialNavigationState} />
+                </ToastProvider>
               </StartupGate>
             </ErrorBoundary>
           </QueryClientProvider>

@@ -14,6 +14,12 @@ module.exports = {
   preset: 'jest-expo',
   roots: ['src', 'scripts'],
   resolver: 'react-native-worklets/jest/resolver.js',
+  // Resolves to the source, as Metro does. In the CommonJS build, the worklets
+  // plugin does not recognize `_.Gesture.Pan()` and skips its callbacks.
+  moduleNameMapper: {
+    '^react-native-gesture-handler/ReanimatedSwipeable$':
+      'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+  },
   setupFiles: ['./dev/testing/setup.ts'],
   testMatch: ['**/__tests__/*.test.[jt]s?(x)'],
   testTimeout: 30_000,

@@ -1,7 +1,7 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
-import { colors, fonts, radii, sizes } from '../../constants/theme';
+import { colors, fonts, radii, sizes, spacing } from '../../constants/theme';
 import { AppText, MAX_FONT_SCALE } from './AppText';
 
 /** The appearance of every text input. */
@@ -13,14 +13,20 @@ export const TEXT_INPUT_PROPS = {
 } satisfies TextInputProps;
 
 interface TextFieldProps extends Omit<TextInputProps, 'onFocus' | 'onBlur'> {
+  ref?: Ref<TextInput>;
   label: string;
   error?: string;
+  /** Controls beside the input. */
+  trailing?: ReactNode;
+  onFocus?: () => void;
   onBlur?: () => void;
 }
 
 export function TextField({
   label,
   error,
+  trailing,
+  onFocus,
   onBlur,
   style,
   ...inputProps
@@ -31,22 +37,28 @@ export function TextField({
       <AppText variant="label" color="textSecondary" aria-hidden>
         {label}
       </AppText>
-      <TextInput
-        {...TEXT_INPUT_PROPS}
-        aria-label={label}
-        onFocus={() => setIsFocused(true)}
-        onBlur={() => {
-          setIsFocused(false);
-          onBlur?.();
-        }}
-        style={[
-          styles.input,
-          isFocused && styles.focused,
-          error !== undefined && styles.invalid,
-          style,
-        ]}
-        {...inputProps}
-      />
+      <View style={styles.row}>
+        <TextInput
+          {...TEXT_INPUT_PROPS}
+          aria-label={label}
+          onFocus={() => {
+            setIsFocused(true);
+            onFocus?.();
+          }}
+          onBlur={() => {
+            setIsFocused(false);
+            onBlur?.();
+          }}
+          style={[
+            styles.input,
+            isFocused && styles.focused,
+            error !== undefined && styles.invalid,
+            style,
+          ]}
+          {...inputProps}
+        />
+        {trailing}
+      </View>
       {error !== undefined && (
         <AppText
           variant="caption"
@@ -63,7 +75,10 @@ export function TextField({
 
 const styles = StyleSheet.create({
   field: { gap: 6 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   input: {
+    flex: 1,
+    minWidth: 0,
     minHeight: sizes.button,
     padding: 14,
     borderRadius: radii.card,

@@ -62,6 +62,11 @@ const PRICE_CACHE_STATEMENTS = [
   ) WITHOUT ROWID`,
 ];
 
+/** A version 4 UUID. SQLite generates it because Hermes has no `crypto`. */
+const RANDOM_UUID = `printf('%08x-%04x-4%03x-%04x-%012x',
+  random() & 0xffffffff, random() & 0xffff, random() & 0xfff,
+  (random() & 0x3fff) | 0x8000, random() & 0xffffffffffff)`;
+
 const USER_DATA_STATEMENTS = [
   'CREATE TABLE stored_values (key TEXT PRIMARY KEY, value TEXT NOT NULL)',
   `CREATE TABLE identifications (
@@ -80,7 +85,7 @@ const USER_DATA_STATEMENTS = [
     checked_at INTEGER NOT NULL
   )`,
   `CREATE TABLE garage_items (
-    id TEXT PRIMARY KEY DEFAULT (lower(hex(randomblob(16)))),
+    id TEXT PRIMARY KEY DEFAULT (${RANDOM_UUID}),
     release_id TEXT NOT NULL,
     quantity INTEGER NOT NULL,
     condition TEXT NOT NULL,
@@ -90,7 +95,12 @@ const USER_DATA_STATEMENTS = [
     added_at INTEGER NOT NULL,
     updated_at INTEGER NOT NULL
   )`,
-  'CREATE INDEX garage_items_by_release ON garage_items (release_id, quantity)',
+  'CREATE INDEX garage_items_by_added_at ON garage_items (added_at, id)',
+  // These two indexes cover the totals, which never read the table.
+  `CREATE INDEX garage_items_by_release
+    ON garage_items (release_id, condition, quantity)`,
+  `CREATE INDEX garage_items_by_currency
+    ON garage_items (currency, paid_each_cents, quantity)`,
 ];
 
 export const INITIAL_SCHEMA = [

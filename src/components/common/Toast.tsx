@@ -1,0 +1,87 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { colors, radii, sizes, spacing } from '../../constants/theme';
+import type { ToastContent } from '../../context/ToastContext';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { FadeInView } from './FadeInView';
+import { Touchable } from './Touchable';
+
+/** Clears the tab bar and an `ActionBar`. */
+const BOTTOM_OFFSET = 72;
+
+interface ToastProps extends ToastContent {
+  onDismiss: () => void;
+}
+
+export function Toast({
+  message,
+  tone,
+  action,
+  onDismiss,
+}: ToastProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  useAnnouncement(message);
+
+  return (
+    <FadeInView
+      role="status"
+      style={[styles.toast, { bottom: insets.bottom + BOTTOM_OFFSET }]}
+    >
+      {tone === 'success' ? (
+        <CircleCheck size={sizes.icon} color={colors.positive} />
+      ) : (
+        <CircleAlert size={sizes.icon} color={colors.negative} />
+      )}
+      <AppText variant="captionStrong" style={styles.message}>
+        {message}
+      </AppText>
+      {action && (
+        <Button
+          variant="link"
+          label={action.label}
+          onPress={() => {
+            onDismiss();
+            action.onPress();
+          }}
+        />
+      )}
+      {tone === 'error' && (
+        <Touchable label="Dismiss" onPress={onDismiss} style={styles.dismiss}>
+          <X size={18} color={colors.textSecondary} />
+        </Touchable>
+      )}
+    </FadeInView>
+  );
+}
+
+const styles = StyleSheet.create({
+  toast: {
+    position: 'absolute',
+    left: spacing.md,
+    right: spacing.md,
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: sizes.button,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radii.card,
+    borderWidth: 1,
+    borderColor: colors.borderStrong,
+    backgroundColor: colors.surfaceRaised,
+    boxShadow: `0 6px 24px ${colors.scrim}`,
+  },
+  message: { flex: 1, padding: 10 },
+  dismiss: {
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginRight: -spacing.md,
+  },
+});
