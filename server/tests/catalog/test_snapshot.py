@@ -18,7 +18,7 @@ def test_written_snapshot_reads_back_equal(snapshot_directory):
 
 
 def test_file_saved_by_a_spreadsheet_reads_like_a_clean_one(snapshot_directory):
-    content = "\ufeffRedirects,Title,Casting_Number,Production_Years\r\n,Deora,6210,1968\r\n,,,\r\n"
+    content = "\ufeffRedirects;Title;Casting Number;Production Years\r\n;Deora;6210;1968\r\n;;;\r\n"
     (snapshot_directory / "castings.csv").write_bytes(content.encode())
 
     assert read_snapshot(snapshot_directory).castings == [SnapshotCasting("Deora", "1968", "6210")]

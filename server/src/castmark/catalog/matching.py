@@ -176,7 +176,7 @@ def _infer_renames(
     for draft in drafts:
         if draft in id_by_draft:
             move_counts[stored_by_id[id_by_draft[draft]].casting_name, draft.casting_name] += 1
-        elif draft.series or draft.color:
+        elif draft.toy_number or draft.series or draft.color:
             for orphan in orphans_by_values.get(_clear_casting_name(draft), []):
                 move_counts[orphan.casting_name, draft.casting_name] += 1
     return {

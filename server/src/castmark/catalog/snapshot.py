@@ -3,7 +3,7 @@
 import csv
 from collections.abc import Iterable, Iterator, Sequence
 from pathlib import Path
-from typing import Final, NamedTuple
+from typing import Final, NamedTuple, TextIO
 
 from castmark.errors import OperatorError
 
@@ -84,18 +84,20 @@ def _read_records(path: Path, columns: Sequence[str]) -> list[list[str]]:
             f"cannot read {path} ({error.strerror}). `castmark catalog download` writes a snapshot."
         ) from error
     except (UnicodeDecodeError, csv.Error) as error:
-        raise OperatorError(
-            f"{path} is not a complete comma-separated UTF-8 file: {error}."
-        ) from error
+        raise OperatorError(f"{path} is not a complete UTF-8 CSV file: {error}.") from error
 
 
-def _parse_records(lines: Iterable[str], columns: Sequence[str]) -> Iterator[list[str]]:
+def _parse_records(file: TextIO, columns: Sequence[str]) -> Iterator[list[str]]:
     """Yield the cells of each record in the order of `columns`."""
-    reader = csv.reader(lines, strict=True)
-    records = (cells for cells in reader if any(cells))
-    header = [name.strip().lower() for name in next(records, [])]
+    delimiter = max(",;\t", key=file.readline().count)
+    file.seek(0)
+    reader = csv.reader(file, delimiter=delimiter, strict=True)
+    records = (cells for cells in reader if any(map(str.strip, cells)))
+    header = ["_".join(name.lower().split()) for name in next(records, [])]
     if missing_columns := [column for column in columns if column not in header]:
-        raise csv.Error(f"its first row lacks the columns {', '.join(missing_columns)}")
+        raise csv.Error(
+            f"its first row must be the header, but lacks the columns {', '.join(missing_columns)}"
+        )
     column_indexes = [header.index(column) for column in columns]
     for cells in records:
         if len(cells) != len(header):

@@ -42,7 +42,7 @@ def test_parse_collector_number(cell, expected):
     [
         ("Base code(s): V08N, V09N", ("V08", "V09")),
         ("New ModelBase codes: R36, R37", ("R36", "R37")),
-        ("Production code(s): D30 D31", ("D30", "D31")),
+        ("Production\xa0code(s): D30 D31", ("D30", "D31")),
         ("Base Code: C48Named Tyrrell P34", ("C48",)),
         ("Skyline R34 Base code(s):", ()),
         ("Base code(s): R61", ()),

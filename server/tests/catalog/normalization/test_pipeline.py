@@ -41,6 +41,7 @@ class TestMerging:
             {"casting_page": "Bone Shaker"},
             {"series": "Shell Promo"},
             {"notes": "Team #: 42"},
+            {"notes": "Chase Base code(s): B20"},
         ],
     )
     def test_major_difference_makes_two_releases(self, difference):
@@ -50,6 +51,13 @@ class TestMerging:
 
     def test_series_distinguishes_rows_without_toy_number(self):
         rows = [build_page_row(toy_number="", series=name) for name in ("Sizzlers", "Revvers")]
+
+        assert len(normalize_rows(*rows)) == 2
+
+    def test_image_distinguishes_rows_without_toy_number_and_color(self):
+        row = build_page_row(toy_number="", color="", series="Racing Selects")
+        image_directory = "https://static.wikia.nocookie.net/hotwheels/images/a/ab"
+        rows = [row._replace(image_url=f"{image_directory}/{number}.jpg") for number in (6, 44)]
 
         assert len(normalize_rows(*rows)) == 2
 

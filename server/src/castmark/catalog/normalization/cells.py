@@ -22,7 +22,7 @@ _TOY_NUMBER_PATTERN = re.compile(
 _TOY_NUMBER_TOKEN_PATTERN = re.compile(rf"(?<![\w-])(?:{_TOY_NUMBER_PATTERN.pattern})+")
 _COLLECTOR_NUMBER_PATTERN = re.compile(r"#?([0-9]{1,4})(?: ?/ ?([0-9]{1,3}))?(?![\w-])")
 _BASE_CODE_LIST_PATTERN = re.compile(
-    r"(?:base|production|date) code(.*?)(?:named?\b|series:|$)", re.IGNORECASE | re.DOTALL
+    r"(?:base|production|date)\scode(.*?)(?:named?\b|series:|$)", re.IGNORECASE | re.DOTALL
 )
 _TIRE_LETTERING_PATTERN = re.compile(r'["“].*?["”]|(?i:\bBF ?Goodrich|\bGood ?Year|\bHot Wheels)')
 # A wheel code has two capital letters ("AeroDisc"), or a letter and a digit ("Y5").

@@ -38,6 +38,10 @@ _BROKEN_LINK_PATTERN = re.compile(r"^.*\||\[http\S*|[\[\]{}]")
 _SERIES_NUMBER_PATTERN = re.compile(r"#?([0-9]{1,7}) ?/ ?([0-9]{1,3})$")
 _UNKNOWN_SERIES_NUMBER_PATTERN = re.compile(r"(?:\?+/[0-9?]+|[0-9]+/\?+|N/A)$")
 _SERIES_NOTE_PATTERN = re.compile(r"\b(?:Subset|Series): ([^;\n]+)")
+# The rare version of a premium car, which is not a Treasure Hunt.
+_CHASE_EDITION_PATTERN = re.compile(
+    r"(?:^|[;\n]|Model) *Chase(?i: car| variation| version)? *(?:[;.\n]|Base [Cc]ode|$)"
+)
 _TEAM_PATTERN = re.compile(r"\b(?:Driver|Team|Team (#)): *([^;\n]{1,30}?) *(?:;|\n|Base [Cc]ode|$)")
 
 
@@ -90,8 +94,10 @@ def parse_series_note(notes: str) -> str | None:
     return parse_series(match[1], "") if match else None
 
 
-def parse_team(notes: str) -> str | None:
-    """Return the driver or team of a racing replica, which is often all that distinguishes it."""
+def parse_edition(notes: str) -> str | None:
+    """Return what distinguishes a car within its series: a driver, a team or "Chase"."""
+    if _CHASE_EDITION_PATTERN.search(notes):
+        return "Chase"
     match = _TEAM_PATTERN.search(notes)
     name = clean_text(match[2]) if match else ""
     return f"{match[1] or ''}{name}" if match and name else None

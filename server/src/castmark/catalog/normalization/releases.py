@@ -85,8 +85,18 @@ def _get_product_key(row: ParsedRow) -> tuple[object, ...]:
     # Promotional cars reuse the toy number of the regular car, with other graphics.
     needs_series = row.toy_number is None or classify_series(row.series) == "exclusive"
     series_key = normalize_name(row.series or "") if needs_series else ""
+    # Without a toy number and a color, only the image shows that two rows are different cars.
+    image_key = None if row.toy_number or row.color else row.image_url
     is_super = row.chase_marker == "STH"
-    return (row.casting_name, row.year, row.toy_number, is_super, series_key, row.team)
+    return (
+        row.casting_name,
+        row.year,
+        row.toy_number,
+        is_super,
+        series_key,
+        row.edition,
+        image_key,
+    )
 
 
 def _classify_listed(rows: Sequence[ParsedRow]) -> Line:
@@ -115,7 +125,7 @@ def _merge_rows(rows: Sequence[ParsedRow], line: Line) -> ReleaseDraft:
         year=first_row.year,
         toy_number=first_row.toy_number,
         collector_number=_get_first(row.collector_number for row in rows),
-        series=f"{series} ({first_row.team})" if series and first_row.team else series,
+        series=f"{series} ({first_row.edition})" if series and first_row.edition else series,
         line=line,
         color=color,
         color_family=classify_color(color or ""),

@@ -6,9 +6,9 @@ from dataclasses import dataclass
 from castmark.catalog.normalization import cells
 from castmark.catalog.normalization.descriptions import (
     parse_color,
+    parse_edition,
     parse_series,
     parse_series_note,
-    parse_team,
 )
 from castmark.catalog.normalization.lines import find_chase_marker, has_store_exclusive_marker
 from castmark.catalog.snapshot import CASTING_PAGE, YEAR_LIST_PAGE, SnapshotRow
@@ -35,7 +35,7 @@ class ParsedRow:
     toy_numbers: tuple[str, ...]
     collector_number: str | None
     series: str | None
-    team: str | None
+    edition: str | None
     color: str | None
     wheel_type: str | None
     base_codes: tuple[str, ...]
@@ -74,7 +74,7 @@ def parse_row(row: SnapshotRow, casting_name: str) -> ParsedRow:
         toy_numbers=toy_numbers,
         collector_number=cells.parse_collector_number(row.collector_number),
         series=parse_series(series_cell, row.series_number) or parse_series_note(row.notes),
-        team=parse_team(row.notes),
+        edition=parse_edition(row.notes),
         color=parse_color(row.color),
         wheel_type=cells.parse_wheel_type(row.wheel_type),
         base_codes=cells.parse_base_codes(row.notes),
