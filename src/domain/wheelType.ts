@@ -39,15 +39,20 @@ const RIM_NAMES = new Map([
   ['TRAP5', 'trapezoid 5-spoke'],
   ['UH', 'Ultra Hots'],
   ['WSP', 'wire-spoke'],
+  ['Y5', 'Y 5-spoke'],
 ]);
 
 /** Rim codes that have this meaning only on Real Riders. */
 const REAL_RIDERS_RIM_NAMES = new Map([
   ['A', 'aero'],
   ['C', 'Cobra'],
+  ['CDD', 'deep dish'],
   ['D7', 'Davin 7-spoke'],
+  ['DRAGD', 'drag'],
+  ['DRAGS', 'drag'],
   ['E', 'exotic'],
   ['EX', 'exotic'],
+  ['MAG', 'mag'],
   ['PRF', 'Preferred'],
   ['S', 'steelie'],
   ['STEELIE', 'steelie'],
@@ -60,12 +65,9 @@ const CODE_PATTERN = /\b(?!or\b)\w+/g;
 /** Captures the tire code and the rim code around an optional "RR". */
 const CODE_PARTS_PATTERN = /^(GYE?|OR|RL|WL|WW)?(?:RR)?(.*?)(?:RR)?$/;
 
-/** A leading "RRR" is the RRRumblers motorcycle wheel, which is plastic. */
-const REAL_RIDERS_PATTERN = /\b(?!RRR)\w*RR/;
-
 /** Tells whether `wheelType` includes Real Riders, the rubber-tired wheels. */
 export function hasRealRiders(wheelType: string): boolean {
-  return REAL_RIDERS_PATTERN.test(wheelType);
+  return wheelType.includes('RR');
 }
 
 function findRimName(code: string, isRealRiders: boolean): string | undefined {

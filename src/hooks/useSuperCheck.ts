@@ -49,7 +49,7 @@ export function useSuperStatus(release: Release): SuperStatus {
 
 export function useSaveSuperCheck(
   releaseId: string,
-): UseMutationResult<void, Error, Answers> {
+): UseMutationResult<void, unknown, Answers> {
   const { database } = useServices();
   const queryClient = useQueryClient();
   return useMutation({
