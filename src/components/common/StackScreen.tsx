@@ -3,6 +3,10 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  type SharedValue,
+} from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, sizes, spacing } from '../../constants/theme';
@@ -22,6 +26,8 @@ interface StackScreenProps {
   onDismiss?: () => void;
   /** The color of a glow behind the top of the screen. */
   glowColor?: string;
+  /** Fades the glow, from 1 to 0. */
+  glowOpacity?: SharedValue<number>;
   children: ReactNode;
 }
 
@@ -31,14 +37,20 @@ export function StackScreen({
   dismissButton = 'back',
   onDismiss,
   glowColor,
+  glowOpacity,
   children,
 }: StackScreenProps): ReactElement {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
+  const glowStyle = useAnimatedStyle(() => ({
+    opacity: glowOpacity?.get() ?? 1,
+  }));
   return (
     <View style={[styles.screen, { paddingBottom: insets.bottom }]}>
       {glowColor !== undefined && (
-        <Glow color={glowColor} style={styles.glow} />
+        <Animated.View style={[styles.glow, glowStyle]}>
+          <Glow color={glowColor} />
+        </Animated.View>
       )}
       <View style={[styles.header, { marginTop: insets.top }]}>
         <IconButton
@@ -66,13 +78,23 @@ export function StackScreen({
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.background, overflow: 'hidden' },
-  glow: { top: -130, left: -130, right: -130, height: 520 },
+  glow: {
+    position: 'absolute',
+    top: -130,
+    left: -130,
+    right: -130,
+    height: 520,
+  },
   header: {
     flexDirection: 'row',
     alignItems: 'center',
     paddingHorizontal: spacing.screen,
     paddingVertical: spacing.sm,
   },
-  title: { flex: 1, marginRight: sizes.touchTarget },
+  title: {
+    flex: 1,
+    marginRight: sizes.touchTarget,
+    paddingHorizontal: spacing.sm,
+  },
   body: { flex: 1 },
 });
