@@ -20,7 +20,7 @@ from castmark.sales.importing.sale_dates import (
 MAX_ID_LENGTH = 200
 
 _SCIENTIFIC_NOTATION_PATTERN = re.compile(r"\d(?:[.,]\d+)?E\+\d+", re.IGNORECASE)
-_QUANTITY_PATTERN = re.compile(r"([1-9]\d{0,8})(?:[.,]00?)?")
+_INTEGER_PATTERN = re.compile(r"([1-9]\d{0,19})(?:[.,]00?)?")
 _BOOLEAN_ADAPTER = TypeAdapter(bool)
 
 
@@ -63,7 +63,7 @@ class ListingParser:
             raise ValueError("title is empty")
         price, currency = parse_money(cells.price, cells.currency)
         return Listing(
-            id=_validate_id(cells.id),
+            id=_parse_id(cells.id),
             title=cells.title,
             price=price,
             currency=currency,
@@ -86,12 +86,14 @@ class ListingParser:
             return detect_day_first(read_csv_rows(file))
 
 
-def _validate_id(text: str) -> str:
+def _parse_id(text: str) -> str:
     if not 0 < len(text) <= MAX_ID_LENGTH or not text.isprintable():
         raise ValueError(f"id is not 1 to {MAX_ID_LENGTH} printable characters")
     if _SCIENTIFIC_NOTATION_PATTERN.fullmatch(text):
         raise ValueError(f"id {text} was rounded by a spreadsheet; format the id column as text")
-    return text
+    # A spreadsheet that read the id as a number can append zero decimals to it.
+    integer = _INTEGER_PATTERN.fullmatch(text)
+    return integer[1] if integer else text
 
 
 def _parse_https_url(text: str) -> str:
@@ -107,7 +109,7 @@ def _parse_https_url(text: str) -> str:
 
 
 def _parse_quantity(text: str) -> int:
-    match = _QUANTITY_PATTERN.fullmatch(text)
+    match = _INTEGER_PATTERN.fullmatch(text)
     if match is None:
         raise ValueError("quantity is not a positive integer")
     return int(match[1])

@@ -24,8 +24,8 @@ STORE_WORDS = parse_words("dollar gamestop kmart kroger target walgreens walmart
 
 # Words that sellers add to, or omit from, the name of a series.
 SERIES_STOP_WORDS = parse_words("""
-    a and annual assortment by collection exclusive for hotwheels hw in mainline mix n of on
-    premium release series sth th the themed unknown with
+    a and annual assortment by collection exclusive for hotwheels hw in mainline mix n of on premium
+    release series sth th the themed unknown with
 """)
 
 # Words that describe any listing, so they identify neither a casting nor a series on their own.
@@ -33,15 +33,15 @@ GENERIC_WORDS = (
     parse_words("""
         all american anniversary auto base basic beautiful best blister body box brand buy car card
         carded cars case cast casting chase classic clean collectible collector collectors color
-        combined condition coupe custom cute dark die diecast drag edition excellent factory fast find
-        first flame flames free from general gift good great hard hong hot htf interior international japan
-        jdm kids kong light limited line logo long loose made malaysia matte mattel metal metallic mint moc
-        model muscle near new nice nip nm no not offer old only open original pack package paint pearl
-        photos pickup pictures plastic protector race racer racing rare read real realriders redline
-        regular rod sale scale sealed sedan see seller set ship shipping ships short special
-        spectraflame sport sports standard stock store stripes super supercar suv thailand tires to
-        top toy toys truck ultra unopened us usa used variant variation vehicle version very vhtf
-        vintage wheel wheels wing world year
+        combined condition coupe custom cute dark die diecast drag edition excellent factory fast
+        find first flame flames free from general gift good great hard hong hot htf interior
+        international japan jdm kids kong light limited line logo long loose made malaysia matte
+        mattel metal metallic mint moc model muscle near new nice nip nm no not offer old only open
+        original pack package paint pearl photos pickup pictures plastic protector race racer racing
+        rare read real realriders redline regular rod sale scale sealed sedan see seller set ship
+        shipping ships short special spectraflame sport sports standard stock store stripes super
+        supercar suv thailand tires to top toy toys truck ultra unopened us usa used variant
+        variation vehicle version very vhtf vintage wheel wheels wing world year
     """)
     | SERIES_STOP_WORDS
     | STORE_WORDS
@@ -54,8 +54,9 @@ MINOR_WORDS = GENERIC_WORDS | MAKE_WORDS
 
 # These distinguish one casting from another, but are no second car beside a casting name.
 DESCRIPTIVE_WORDS = parse_words("""
-    1 4x4 ambulance bug buggy bus concept convertible dragster fastback fire formula funny gasser hemi
-    lowrider motorcycle nismo panel police rally rescue roadster stingray taxi tuner turbo van wagon
+    1 4x4 ambulance bug buggy bus concept convertible dragster fastback fire formula funny gasser
+    hemi lowrider motorcycle nismo panel police rally rescue roadster stingray taxi tuner turbo van
+    wagon
 """)
 
 # A color before one of these words is not the color of the body.

@@ -1,0 +1,65 @@
+import pytest
+
+CLEAN_TITLE = "Hot Wheels 2026 Ford Mustang GTD Super Treasure Hunt"
+
+
+@pytest.fixture
+def get_rejection_reason(classifier):
+    """Return a function that classifies CLEAN_TITLE followed by a suffix."""
+    return lambda suffix: (
+        classifier.classify_title(f"{CLEAN_TITLE} {suffix}", "New").rejection_reason
+    )
+
+
+@pytest.mark.parametrize(
+    "suffix", ["lot", "×2", "4X", "(3)", "qty 2", "set of 2", "2 cars", "3-pack", "w/ mainline"]
+)
+def test_count_marks_a_lot(get_rejection_reason, suffix):
+    assert get_rejection_reason(suffix) == "lot"
+
+
+@pytest.mark.parametrize("suffix", ["'67 Camaro", "and Honda", "& F40", "JJM16 JJJ14", "/ regular"])
+def test_second_car_marks_a_lot(get_rejection_reason, suffix):
+    assert get_rejection_reason(suffix) == "lot"
+
+
+@pytest.mark.parametrize("suffix", ["custom", "wheel swapped", "repainted", "resealed", "style"])
+def test_modification_marks_a_custom(get_rejection_reason, suffix):
+    assert get_rejection_reason(suffix) == "custom"
+
+
+@pytest.mark.parametrize(
+    "suffix", ["wheel error", "prototype", "signed", "1:18", "sticker", "card only", "Mini GT"]
+)
+def test_other_item_is_unsupported(get_rejection_reason, suffix):
+    assert get_rejection_reason(suffix) == "unsupported_item"
+
+
+@pytest.mark.parametrize(
+    "suffix",
+    ["x1", "1/64", "Case B", "new & sealed", "ages 3+", "with sticker", "from factory sealed set"],
+)
+def test_description_of_one_car_is_clean(get_rejection_reason, suffix):
+    assert get_rejection_reason(suffix) is None
+
+
+def test_overlong_title_is_unsupported(get_rejection_reason):
+    assert get_rejection_reason("rare " * 200) == "unsupported_item"
+
+
+def test_doubted_chase_claim_is_unsupported(classifier):
+    result = classifier.classify_title(f"{CLEAN_TITLE}?", "New")
+
+    assert result.rejection_reason == "unsupported_item"
+
+
+def test_title_without_the_brand_is_unsupported(classifier):
+    result = classifier.classify_title("1:64 Ford Mustang GTD 2026 blue", "New")
+
+    assert result.rejection_reason == "unsupported_item"
+
+
+def test_series_name_does_not_mark_a_custom(classifier):
+    result = classifier.classify_title("Hot Wheels Flying Customs Custom Otto", "New")
+
+    assert result.rejection_reason is None
