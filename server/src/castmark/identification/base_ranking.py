@@ -8,7 +8,7 @@ from castmark.catalog.schemas import Release
 from castmark.identification import brands, codes
 from castmark.identification.catalog_index import CatalogIndex
 from castmark.identification.matches import Match, select_best_castings, sort_matches
-from castmark.identification.names import NameMatch
+from castmark.identification.names import NameMatch, list_phrases
 from castmark.identification.schemas import MatchReason
 from castmark.identification.text_line import TextLine
 
@@ -32,7 +32,7 @@ def rank_base(index: CatalogIndex, lines: Sequence[TextLine]) -> list[Match]:
     """Return the releases of the matching casting, best first."""
     if brands.shows_other_brand_base(lines):
         return []
-    names = index.names.match_lines(lines)
+    names = index.names.match_phrases(list_phrases(lines))
     has_mark = brands.shows_hot_wheels_mark(lines)
     number_confidences = _match_casting_numbers(index, lines, names, has_mark)
     named_ids = [key for key, name in names.items() if _is_credible_name(name, has_mark)]

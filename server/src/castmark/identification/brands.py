@@ -16,7 +16,6 @@ _OTHER_BRAND_KEYS = [
         "Greenlight",
         "Johnny Lightning",
         "Racing Champions",
-        "M2 Machines",
         "Adventure Force",
         "Tarmac Works",
         "Kinsmart",
@@ -25,7 +24,10 @@ _OTHER_BRAND_KEYS = [
 # These names are too short, or too close to text on Hot Wheels cards, for approximate matching.
 _OTHER_BRAND_PATTERN = re.compile(
     r"\b(?:TOMICA|TOMY|TAKARA|MAISTO|B?BURAGO|SIKU|WELLY|JADA|LESNEY|ERTL|SCHUCO|NOREV|KYOSHO"
-    r"|REALTOY|YAT ?MING|MOTOR ?MAX|INNO ?64|MINI ?GT|AUTO ?WORLD|PLAYING MANTIS|MBX)\b"
+    r"|REALTOY|YAT ?MING|MOTOR ?MAX|INNO ?64|MINI ?GT|AUTO ?WORLD|PLAYING MANTIS|MBX"
+    r"|M2 ?MACHINES)\b"
+    # The totals of Matchbox collector numbers.
+    r"|\d/(?:102|120|125)\b"
 )
 # Hot Wheels bases show no scale (1:64) and no Matchbox model number (MB667).
 _OTHER_BASE_PATTERN = re.compile(r"\b1 ?[:/] ?[4-9]\d\b|\bMB ?\d{3,4}\b")

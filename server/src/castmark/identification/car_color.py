@@ -9,6 +9,7 @@ from castmark.identification.geometry import Box
 from castmark.identification.imaging import crop_box
 
 SAMPLE_WIDTH = 96
+PAPER_LEVEL = 230
 # Ranges of OpenCV's hue (0 to 180), saturation and value (0 to 255). Neighboring families overlap,
 # because both the light and the catalog's color names vary.
 _HSV_RANGES: list[tuple[ColorFamily, tuple[int, int, int], tuple[int, int, int]]] = [
@@ -33,17 +34,9 @@ _NEUTRAL_FAMILIES = ("black", "gray", "silver", "white")
 NEUTRAL_WEIGHT = 0.35
 
 
-def locate_car(name_box: Box) -> Box:
-    """Return the area of the car's body. The blister is directly above the name."""
-    unit = name_box.height
-    return name_box.convert_from_local(Box(0, -2.7 * unit, 7 * unit, 2 * unit))
-
-
 def estimate_color_weights(image: MatLike, name_box: Box) -> dict[ColorFamily, float]:
     """Return a weight between 0 and 1 for each color family. The dominant one has 1."""
-    car_box = locate_car(name_box)
-    sample = crop_box(image, car_box, SAMPLE_WIDTH / car_box.width)
-    pixels = cv2.cvtColor(sample, cv2.COLOR_BGR2HSV)
+    pixels = cv2.cvtColor(_sample_car_body(image, name_box), cv2.COLOR_BGR2HSV)
     counts: dict[ColorFamily, float] = {}
     for family, lower, upper in _HSV_RANGES:
         count = cv2.countNonZero(cv2.inRange(pixels, np.array(lower), np.array(upper)))
@@ -51,3 +44,13 @@ def estimate_color_weights(image: MatLike, name_box: Box) -> dict[ColorFamily, f
         counts[family] = counts.get(family, 0) + weight * count
     max_count = max(1, *counts.values())
     return {family: count / max_count for family, count in counts.items()}
+
+
+def _sample_car_body(image: MatLike, name_box: Box) -> MatLike:
+    """Crop the blister above the name, white-balanced on the paper behind the name."""
+    unit = name_box.height
+    car_box = name_box.convert_from_local(Box(0, -3 * unit, 7 * unit, 1.8 * unit))
+    scale = SAMPLE_WIDTH / car_box.width
+    paper = crop_box(image, name_box, scale).astype(np.float32)
+    gains = PAPER_LEVEL / np.maximum(1, np.percentile(paper, 80, axis=(0, 1)))
+    return cv2.convertScaleAbs(crop_box(image, car_box, scale) * gains)

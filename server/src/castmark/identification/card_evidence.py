@@ -3,15 +3,15 @@
 import re
 from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
+from functools import cache
 
-from rapidfuzz import fuzz
-from rapidfuzz.distance import Levenshtein
+from rapidfuzz.distance import Indel, Levenshtein
 
 from castmark.catalog.schemas import Release
 from castmark.catalog.types import ColorFamily
 from castmark.identification import codes
 from castmark.identification.brands import shows_hot_wheels_mark, shows_other_brand
-from castmark.identification.names import NameIndex, NameMatch, create_match_key
+from castmark.identification.names import NameIndex, NameMatch, create_match_key, list_phrases
 from castmark.identification.text_line import TextLine
 
 COLLECTOR_NUMBER_SCORE = 12
@@ -24,11 +24,15 @@ YEAR_SCORE = 1.5
 PREMIUM_SCORE = 2
 COLOR_SCORE = 1.4
 
+# A front has less text.
+MIN_BACK_CHARACTER_COUNT = 220
 # A smaller total is that of a series, not of a year's collector numbers.
 MIN_COLLECTOR_TOTAL = 50
 LAST_YEAR_WITHOUT_TOTAL = 2010
-MIN_SERIES_KEY_LENGTH = 5
-MIN_SERIES_RATIO = 82
+FIRST_YEAR_WITH_CAR_ABOVE_NAME = 2013
+# Shorter series names are makes (Porsche, Honda), which also appear on the cars.
+MIN_SERIES_KEY_LENGTH = 8
+MIN_SERIES_SIMILARITY = 0.8
 
 _SERIES_SEPARATOR_PATTERN = re.compile(r":| - |\d+/\d+")
 _PREMIUM_PATTERN = re.compile(r"PREMIU|REAL ?RIDERS|METAL ?/ ?METAL")
@@ -41,7 +45,8 @@ class CardEvidence:
     fractions: set[tuple[int, int]]
     bare_numbers: set[int]
     years: set[int]
-    line_keys: set[str]
+    phrase_keys: set[str]
+    is_back: bool
     is_premium: bool
     has_hot_wheels_mark: bool
     has_other_brand: bool
@@ -49,13 +54,15 @@ class CardEvidence:
 
 def collect_card_evidence(names: NameIndex, lines: Sequence[TextLine]) -> CardEvidence:
     texts = [line.text for line in lines]
+    phrases = list(list_phrases(lines))
     return CardEvidence(
-        name_by_casting_id=names.match_lines(lines),
+        name_by_casting_id=names.match_phrases(phrases),
         toy_numbers=list(codes.find_toy_numbers(lines)),
         fractions={fraction for text in texts for fraction in codes.find_fractions(text)},
         bare_numbers={number for text in texts for number in codes.find_bare_numbers(text)},
         years={year for text in texts for year in codes.find_years(text)},
-        line_keys={create_match_key(text) for text in texts},
+        phrase_keys={phrase.key for phrase in phrases},
+        is_back=sum(map(len, set(texts))) >= MIN_BACK_CHARACTER_COUNT,
         is_premium=any(_PREMIUM_PATTERN.search(text) for text in texts),
         has_hot_wheels_mark=shows_hot_wheels_mark(lines),
         has_other_brand=shows_other_brand(lines),
@@ -65,14 +72,15 @@ def collect_card_evidence(names: NameIndex, lines: Sequence[TextLine]) -> CardEv
 def score_release(
     release: Release, evidence: CardEvidence, color_weights: Mapping[ColorFamily, float]
 ) -> float:
+    is_color_sampled = release.year >= FIRST_YEAR_WITH_CAR_ABOVE_NAME
     return (
         score_collector_number(release, evidence)
         + SIMILAR_TOY_NUMBER_SCORE * _has_similar_toy_number(release, evidence)
-        + SERIES_NAME_SCORE * has_series_name(release, evidence)
-        + SERIES_POSITION_SCORE * has_series_position(release, evidence)
+        + SERIES_NAME_SCORE * measure_series_similarity(release, evidence)
+        + SERIES_POSITION_SCORE * _has_series_position(release, evidence)
         + YEAR_SCORE * (release.year in evidence.years)
         + PREMIUM_SCORE * (evidence.is_premium and release.line == "premium")
-        + COLOR_SCORE * color_weights.get(release.color_family, 0)
+        + COLOR_SCORE * is_color_sampled * color_weights.get(release.color_family, 0)
     )
 
 
@@ -93,18 +101,27 @@ def score_collector_number(release: Release, evidence: CardEvidence) -> float:
     return 0
 
 
-def has_series_name(release: Release, evidence: CardEvidence) -> bool:
-    """Return whether a line names the series, or either part of "HW Race: Track Aces"."""
-    keys = map(create_match_key, _SERIES_SEPARATOR_PATTERN.split(release.series or ""))
-    return any(
-        fuzz.ratio(key, line_key) >= MIN_SERIES_RATIO
-        for key in keys
-        if len(key) >= MIN_SERIES_KEY_LENGTH
-        for line_key in evidence.line_keys
+def measure_series_similarity(release: Release, evidence: CardEvidence) -> float:
+    """Return the similarity of the phrase that names the release's series, or 0 without one."""
+    return max(
+        (
+            Indel.normalized_similarity(key, phrase_key, score_cutoff=MIN_SERIES_SIMILARITY)
+            for key in _list_series_keys(release.series or "")
+            for phrase_key in evidence.phrase_keys
+        ),
+        default=0,
     )
 
 
-def has_series_position(release: Release, evidence: CardEvidence) -> bool:
+@cache
+def _list_series_keys(series: str) -> list[str]:
+    """A card prints "HW Race: Track Aces 3/10" as the whole name or as either of its parts."""
+    parts = _SERIES_SEPARATOR_PATTERN.split(series)
+    keys = {create_match_key(text) for text in (*parts, " ".join(parts))}
+    return [key for key in keys if len(key) >= MIN_SERIES_KEY_LENGTH or key.startswith("hw")]
+
+
+def _has_series_position(release: Release, evidence: CardEvidence) -> bool:
     return bool(codes.find_fractions(release.series or "") & evidence.fractions)
 
 

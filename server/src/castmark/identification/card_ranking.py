@@ -2,13 +2,14 @@
 
 from collections.abc import Mapping
 
+from rapidfuzz.distance import Levenshtein
+
 from castmark.catalog.schemas import Release
 from castmark.catalog.types import ColorFamily
 from castmark.identification.card_evidence import (
     COLLECTOR_NUMBER_SCORE,
     CardEvidence,
-    has_series_name,
-    has_series_position,
+    measure_series_similarity,
     score_collector_number,
     score_release,
 )
@@ -16,10 +17,10 @@ from castmark.identification.catalog_index import CatalogIndex
 from castmark.identification.codes import ToyNumberReading
 from castmark.identification.matches import Match, select_best_castings, sort_matches
 
-# Nearly every toy number has a valid neighbor one character away, so one weak character is enough
-# to require the casting name as confirmation.
+# Nearly every toy number has a valid neighbor one character away, so these limits apply to the
+# least certain character.
 CONCLUSIVE_CONFIDENCE = 0.9
-MIN_UNCONTRADICTED_CONFIDENCE = 0.75
+MIN_UNCONFIRMED_CONFIDENCE = 0.75
 # A number that more castings share is that of an assortment, not of a multipack.
 MAX_PACK_CASTING_COUNT = 10
 # Printed on every mainline card. The catalog also lists L2593 as the toy number of one release.
@@ -36,15 +37,19 @@ def rank_card(
     index: CatalogIndex, evidence: CardEvidence, color_weights: Mapping[ColorFamily, float]
 ) -> list[Match]:
     """Return the matching releases, best first. `color_weights` are between 0 and 1."""
+    # The legal text of a Hot Wheels card can mention Matchbox, which is also Mattel's.
+    has_toy_number = any(is_conclusive(index, reading) for reading in evidence.toy_numbers)
+    if evidence.has_other_brand and not has_toy_number:
+        return []
     if numbered_releases := _find_numbered_releases(index, evidence):
         return _rank_numbered_releases(index, numbered_releases, evidence, color_weights)
-    if evidence.has_other_brand:
-        return []
+    casting_ids = _list_named_castings(index, evidence)
+    names = [evidence.name_by_casting_id[casting_id] for casting_id in casting_ids]
+    if all(name.similarity < EXACT_SIMILARITY for name in names):
+        casting_ids += _list_numbered_castings(index, evidence)
     matches = [
         _match_release(release, evidence, color_weights)
-        for casting_id in dict.fromkeys(
-            [*_list_named_castings(index, evidence), *_list_numbered_castings(index, evidence)]
-        )
+        for casting_id in casting_ids
         for release in index.releases_by_casting_id[casting_id]
     ]
     return sort_matches(select_best_castings(matches))
@@ -83,18 +88,28 @@ def _find_numbered_releases(index: CatalogIndex, evidence: CardEvidence) -> list
         evidence.toy_numbers, key=lambda reading: (-reading.has_suffix, -reading.confidence)
     )
     named_casting_ids = _list_named_castings(index, evidence)
-    is_contradicted = bool(named_casting_ids) or evidence.has_other_brand
-    min_confidence = CONCLUSIVE_CONFIDENCE if is_contradicted else MIN_UNCONTRADICTED_CONFIDENCE
-    is_suffix_optional = evidence.has_hot_wheels_mark and not is_contradicted
+    is_suffix_optional = evidence.has_hot_wheels_mark and not named_casting_ids
     for reading in readings:
         releases = index.releases_by_toy_number.get(reading.toy_number, [])
         if named := [release for release in releases if release.casting_id in named_casting_ids]:
             return named
-        if reading.confidence >= min_confidence and _is_product_number(index, reading):
+        if _is_misreading(index, reading, named_casting_ids):
+            continue
+        if reading.confidence >= MIN_UNCONFIRMED_CONFIDENCE and _is_product_number(index, reading):
             return releases
         if is_suffix_optional and _is_clear_modern_number(index, reading):
             return releases
     return []
+
+
+def _is_misreading(index: CatalogIndex, reading: ToyNumberReading, casting_ids: list[str]) -> bool:
+    """Return whether one of the castings that the card names has a number close to `reading`."""
+    max_distance = 1 if reading.confidence >= CONCLUSIVE_CONFIDENCE else 2
+    return any(
+        Levenshtein.distance(reading.toy_number, release.toy_number or "") <= max_distance
+        for casting_id in casting_ids
+        for release in index.releases_by_casting_id[casting_id]
+    )
 
 
 def _rank_numbered_releases(
@@ -133,7 +148,7 @@ def _list_numbered_castings(index: CatalogIndex, evidence: CardEvidence) -> list
         for fraction in sorted(evidence.fractions)
         for release in index.releases_by_collector_number.get(fraction, [])
         if score_collector_number(release, evidence)
-        and (has_series_name(release, evidence) or has_series_position(release, evidence))
+        and measure_series_similarity(release, evidence)
     ]
 
 
@@ -156,8 +171,9 @@ def _is_credible_name(index: CatalogIndex, casting_id: str, evidence: CardEviden
         return False
     is_exact = name.similarity >= EXACT_SIMILARITY
     is_long = name.name_length >= MIN_LONG_NAME_LENGTH
-    if collector_score or any(has_series_name(release, evidence) for release in releases):
-        return is_exact or is_long
+    is_distinct = name.name_length >= MIN_DISTINCT_NAME_LENGTH
+    if collector_score or any(measure_series_similarity(release, evidence) for release in releases):
+        return is_exact or is_distinct
     if evidence.has_hot_wheels_mark:
-        return is_long or (is_exact and name.name_length >= MIN_DISTINCT_NAME_LENGTH)
+        return is_long or (is_exact and is_distinct)
     return is_exact and is_long

@@ -1,10 +1,10 @@
 """OCR passes over a card, from the cheapest, until the text identifies it."""
 
 from collections.abc import Iterator
-from itertools import chain
+from itertools import islice
 
 from castmark.identification.car_color import estimate_color_weights
-from castmark.identification.card_evidence import collect_card_evidence
+from castmark.identification.card_evidence import CardEvidence, collect_card_evidence
 from castmark.identification.card_ranking import is_conclusive, rank_card
 from castmark.identification.catalog_index import CatalogIndex
 from castmark.identification.codes import find_toy_numbers
@@ -22,42 +22,74 @@ FRAME_PIXEL_COUNT = 1_400_000
 CARD_WIDTH_TO_HEIGHT = 0.65
 # The overview can miss most of a card's text, so its bounds alone would underestimate the card.
 MIN_CARD_WIDTH_TO_FRAME = 0.5
-# A front has fewer lines.
-MIN_BACK_LINE_COUNT = 30
+MAX_LINE_COUNT_TO_NAME = 3
+MIN_NAME_LETTER_COUNT = 5
 
 
 def scan_card(reader: PhotoReader, index: CatalogIndex) -> list[Match]:
     for pass_index, lines in enumerate(_generate_passes(reader)):
-        # `lines` is lazy: the lines after a conclusive toy number are never recognized.
-        any(is_conclusive(index, reading) for reading in find_toy_numbers(lines))
+        _read_until_conclusive(lines, index)
         evidence = collect_card_evidence(index.names, reader.lines)
         matches = rank_card(index, evidence, {})
-        if evidence.has_other_brand or _is_final(matches, pass_index, len(reader.lines)):
+        if evidence.has_other_brand or (matches and _is_final(matches[0], evidence, pass_index)):
             break
     if matches and (name := evidence.name_by_casting_id.get(matches[0].release.casting_id)):
         return rank_card(index, evidence, estimate_color_weights(reader.image, name.box))
     return matches
 
 
-def _is_final(matches: list[Match], pass_index: int, line_count: int) -> bool:
-    """Return whether a further pass is unlikely to improve `matches`."""
-    if not matches:
+def _is_final(match: Match, evidence: CardEvidence, pass_index: int) -> bool:
+    """Return whether a further pass is unlikely to improve on `match`."""
+    if match.reason == "toyNumber":
+        return True
+    if evidence.is_back or match.release.casting_id not in evidence.name_by_casting_id:
         return False
-    has_number = matches[0].reason != "castingName"
-    return has_number or (pass_index > 0 and line_count < MIN_BACK_LINE_COUNT)
+    return match.reason == "collectorNumber" or pass_index > 0
+
+
+def _read_until_conclusive(lines: Iterator[TextLine], index: CatalogIndex) -> None:
+    """Advance `lines` past a conclusive toy number and the name below it, which can refute it."""
+    if any(is_conclusive(index, reading) for reading in find_toy_numbers(lines)):
+        for line in islice(lines, MAX_LINE_COUNT_TO_NAME):
+            if sum(character.isalpha() for character in line.text) >= MIN_NAME_LETTER_COUNT:
+                return
 
 
 def _generate_passes(reader: PhotoReader) -> Iterator[Iterator[TextLine]]:
-    overview_boxes = reader.detect_boxes(reader.frame, OVERVIEW_PIXEL_COUNT)
-    angle = reader.find_reading_angle(overview_boxes)
-    if angle is not None:
+    overview_boxes, angle = _detect_overview(reader)
+    if angle is None:
+        frames = [reader.frame, reader.frame.rotate(1)]
+    else:
         header, card = _locate_card(overview_boxes, angle, reader.frame)
         header_boxes = reader.detect_boxes(header, HEADER_PIXEL_COUNT)
-        yield reader.read_lines(chain(header_boxes, overview_boxes), angle)
+        overview_boxes.sort(key=lambda box: box.aspect_ratio)
+        yield reader.read_lines(_merge_boxes(header_boxes, overview_boxes), angle)
         yield reader.read_lines(reader.detect_boxes(card, CARD_PIXEL_COUNT), angle)
-    frame_boxes = reader.detect_boxes(reader.frame, FRAME_PIXEL_COUNT)
-    frame_boxes.sort(key=lambda box: box.aspect_ratio)
-    yield reader.read_lines(frame_boxes, reader.find_reading_angle(frame_boxes))
+        frames = [reader.frame.align_with(angle)]
+    for frame in frames:
+        boxes = reader.detect_boxes(frame, FRAME_PIXEL_COUNT)
+        boxes.sort(key=lambda box: box.aspect_ratio)
+        yield reader.read_lines(boxes, reading_angle=None)
+
+
+def _detect_overview(reader: PhotoReader) -> tuple[list[Box], float | None]:
+    """Return the large text of the photo and its reading angle."""
+    boxes = reader.detect_boxes(reader.frame, OVERVIEW_PIXEL_COUNT)
+    angle = reader.find_reading_angle(boxes)
+    if angle is not None and reader.frame.is_parallel_to(angle):
+        return boxes, angle
+    # The detector misses most vertical text.
+    sideways_frame = reader.frame.align_with(90 if angle is None else angle)
+    sideways_boxes = reader.detect_boxes(sideways_frame, OVERVIEW_PIXEL_COUNT)
+    if angle is None:
+        angle = reader.find_reading_angle(sideways_boxes)
+    return _merge_boxes(sideways_boxes, boxes), angle
+
+
+def _merge_boxes(preferred_boxes: list[Box], other_boxes: list[Box]) -> list[Box]:
+    return preferred_boxes + [
+        other for other in other_boxes if not any(box.covers_line(other) for box in preferred_boxes)
+    ]
 
 
 def _locate_card(boxes: list[Box], angle: float, frame: Box) -> tuple[Box, Box]:

@@ -51,6 +51,14 @@ class Box:
             other.angle + self.angle,
         )
 
+    def covers_line(self, other: "Box") -> bool:
+        """Return whether `other` is the same text line as this box, or a part of it."""
+        local = self.convert_to_local(other)
+        return (
+            abs(local.center_y) < self.height / 3
+            and abs(local.center_x) + other.width / 2 < (self.width + self.height) / 2
+        )
+
     def list_corners(self) -> list[tuple[float, float]]:
         offsets = [
             _rotate_point(x_sign * self.width / 2, y_sign * self.height / 2, self.angle)

@@ -27,7 +27,8 @@ def crop_box(image: MatLike, box: Box, scale: float) -> MatLike:
     warp_scale = max(1, scale)
     width, height = (max(1, round(side * warp_scale)) for side in (box.width, box.height))
     transform = cv2.getRotationMatrix2D((box.center_x, box.center_y), box.angle, warp_scale)
-    transform[:, 2] += (width / 2 - box.center_x, height / 2 - box.center_y)
+    transform[0, 2] += width / 2 - box.center_x
+    transform[1, 2] += height / 2 - box.center_y
     crop = cv2.warpAffine(
         image,
         transform,
@@ -50,7 +51,7 @@ def normalize_local_contrast(image: MatLike) -> MatLike:
     window = (max(gray.shape) // 25 + 1,) * 2
     detail = gray - cv2.blur(gray, window)
     deviation = np.sqrt(np.abs(cv2.blur(detail * detail, window)))
-    normalized = np.clip(128 + 50 * detail / (deviation + 2), 0, 255).astype(np.uint8)
+    normalized: MatLike = np.clip(128 + 50 * detail / (deviation + 2), 0, 255).astype(np.uint8)
     return cv2.cvtColor(normalized, cv2.COLOR_GRAY2BGR)
 
 

@@ -39,6 +39,7 @@ _BOILERPLATE = (
     "PREMIUM",
     "TREASURE HUNT",
 )
+BOILERPLATE_SIMILARITY = 0.8
 
 _CONFUSABLE_CHARACTERS = str.maketrans("oil", "011", " ")
 # The wiki tells castings of the same name apart with a suffix: "Cool-One (1976)".
@@ -59,7 +60,7 @@ class NameMatch:
 
 
 @dataclass(frozen=True)
-class _Phrase:
+class Phrase:
     key: str
     unused_character_count: int
     box: Box
@@ -68,6 +69,9 @@ class _Phrase:
 def create_match_key(text: str) -> str:
     """Remove what OCR does not read reliably: spaces, punctuation, and O/0 and I/L/1."""
     return _CENTURY_PATTERN.sub("", normalize_name(text)).translate(_CONFUSABLE_CHARACTERS)
+
+
+_BOILERPLATE_KEYS = [create_match_key(text) for text in _BOILERPLATE]
 
 
 class NameIndex:
@@ -80,12 +84,11 @@ class NameIndex:
                 for spelling in (name, _QUALIFIER_PATTERN.sub("", name)):
                     self._penalties_by_key[create_match_key(spelling)][casting.id] = penalty
         self._keys = list(self._penalties_by_key)
-        self._boilerplate_keys = [create_match_key(text) for text in _BOILERPLATE]
 
-    def match_lines(self, lines: Sequence[TextLine]) -> dict[str, NameMatch]:
-        """Return the best match of each casting whose name resembles some of `lines`, by its id."""
+    def match_phrases(self, phrases: Iterable[Phrase]) -> dict[str, NameMatch]:
+        """Return the best match of each casting whose name resembles a phrase, by casting id."""
         matches: dict[str, NameMatch] = {}
-        for phrase in _list_phrases(lines):
+        for phrase in phrases:
             for key, similarity in self._find_similar_keys(phrase.key):
                 for casting_id, penalty in self._penalties_by_key[key].items():
                     score = _score_phrase(phrase, key, similarity) - penalty
@@ -95,15 +98,22 @@ class NameIndex:
 
     def _find_similar_keys(self, query: str) -> list[tuple[str, float]]:
         """Return the keys that resemble `query` more than any boilerplate does."""
-        scorer = Indel.normalized_similarity
-        boilerplate_similarity = max(scorer(query, key) for key in self._boilerplate_keys)
+        boilerplate_similarity = _measure_boilerplate_similarity(query)
         results = process.extract(
-            query, self._keys, scorer=scorer, score_cutoff=MIN_SIMILARITY, limit=None
+            query,
+            self._keys,
+            scorer=Indel.normalized_similarity,
+            score_cutoff=MIN_SIMILARITY,
+            limit=None,
         )
         return [(key, score) for key, score, _ in results if score > boilerplate_similarity]
 
 
-def _score_phrase(phrase: _Phrase, key: str, similarity: float) -> float:
+def _measure_boilerplate_similarity(key: str) -> float:
+    return max(Indel.normalized_similarity(key, other_key) for other_key in _BOILERPLATE_KEYS)
+
+
+def _score_phrase(phrase: Phrase, key: str, similarity: float) -> float:
     total_length = len(phrase.key) + len(key)
     return (
         total_length * similarity / 2
@@ -112,25 +122,30 @@ def _score_phrase(phrase: _Phrase, key: str, similarity: float) -> float:
     )
 
 
-def _list_phrases(lines: Sequence[TextLine]) -> Iterator[_Phrase]:
+def list_phrases(lines: Sequence[TextLine]) -> Iterator[Phrase]:
     """Yield each text that can be a name: a line, a run of its words, or two adjacent lines."""
     legible_lines = [line for line in lines if line.confidence >= MIN_LINE_CONFIDENCE]
     for line in legible_lines:
         yield from _list_word_runs(line)
-    for first, second in permutations(legible_lines, 2):
+    joinable_lines = [
+        line
+        for line in legible_lines
+        if _measure_boilerplate_similarity(create_match_key(line.text)) < BOILERPLATE_SIMILARITY
+    ]
+    for first, second in permutations(joinable_lines, 2):
         if _is_continuation(first.box, second.box):
             text = _TRAILER_PATTERN.sub("", f"{first.text} {second.text}")
-            yield _Phrase(create_match_key(text), 0, first.box)
+            yield Phrase(create_match_key(text), 0, first.box)
 
 
-def _list_word_runs(line: TextLine) -> Iterator[_Phrase]:
+def _list_word_runs(line: TextLine) -> Iterator[Phrase]:
     words = _TRAILER_PATTERN.sub("", line.text).split()
     line_length = len(create_match_key(" ".join(words)))
     min_partial_length = max(MIN_PARTIAL_PHRASE_LENGTH, MIN_PARTIAL_PHRASE_SHARE * line_length)
     for start, end in combinations(range(len(words) + 1), 2):
         key = create_match_key(" ".join(words[start:end]))
         if len(key) >= (MIN_PHRASE_LENGTH if len(key) == line_length else min_partial_length):
-            yield _Phrase(key, line_length - len(key), line.box)
+            yield Phrase(key, line_length - len(key), line.box)
 
 
 def _is_continuation(first: Box, second: Box) -> bool:

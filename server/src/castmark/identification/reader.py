@@ -5,6 +5,7 @@ from dataclasses import replace
 
 from cv2.typing import MatLike
 
+from castmark.identification.brands import shows_hot_wheels_mark
 from castmark.identification.geometry import Box
 from castmark.identification.imaging import crop_box
 from castmark.identification.ocr import OcrEngine
@@ -66,10 +67,12 @@ class PhotoReader:
         for box in _select_direction_samples(boxes):
             sample = replace(box, width=min(box.width, DIRECTION_SAMPLE_ASPECT_RATIO * box.height))
             line = self._read_best_direction([sample, sample.rotate(2)])
-            if len(line.text) >= MIN_DIRECTION_SAMPLE_LENGTH and line.confidence > best_confidence:
+            if len(line.text) < MIN_DIRECTION_SAMPLE_LENGTH:
+                continue
+            if _is_upright(line):
+                return line.box.angle
+            if line.confidence > best_confidence:
                 best_angle, best_confidence = line.box.angle, line.confidence
-            if best_confidence >= UPRIGHT_CONFIDENCE:
-                break
         return best_angle
 
     def read_lines(self, boxes: Iterable[Box], reading_angle: float | None) -> Iterator[TextLine]:
@@ -85,7 +88,7 @@ class PhotoReader:
     def _read_best_direction(self, directions: list[Box]) -> TextLine:
         best_line = TextLine("", (), directions[0])
         for box in directions:
-            if best_line.confidence >= UPRIGHT_CONFIDENCE or self._deadline.has_expired():
+            if _is_upright(best_line) or self._deadline.has_expired():
                 break
             line = self._ocr.recognize_line(self.image, box)
             best_line = max(best_line, line, key=lambda candidate: candidate.confidence)
@@ -93,10 +96,15 @@ class PhotoReader:
 
     def _is_already_read(self, box: Box) -> bool:
         return any(
-            _covers_box(line.box, box)
+            line.box.covers_line(box)
             for line in self.lines
             if min(line.character_confidences) >= FINAL_CONFIDENCE
         )
+
+
+def _is_upright(line: TextLine) -> bool:
+    # The stylized logo has a low confidence in both directions.
+    return line.confidence >= UPRIGHT_CONFIDENCE or shows_hot_wheels_mark([line])
 
 
 def _select_direction_samples(boxes: list[Box]) -> list[Box]:
@@ -122,11 +130,3 @@ def _list_directions(box: Box, reading_angle: float | None) -> list[Box]:
     if reading_angle is not None and (is_square or box.is_parallel_to(reading_angle)):
         return [box.align_with(reading_angle)]
     return [box, box.rotate(2)]
-
-
-def _covers_box(outer: Box, inner: Box) -> bool:
-    local = outer.convert_to_local(inner)
-    return (
-        abs(local.center_y) < outer.height / 3
-        and abs(local.center_x) + inner.width / 2 < (outer.width + outer.height) / 2
-    )
