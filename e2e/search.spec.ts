@@ -7,6 +7,7 @@ import {
   setUsedCount,
   test,
 } from './support/app';
+import { EMPTY_GARAGE_TEXT } from './support/garage';
 import {
   enterSearchText,
   getResultList,
@@ -58,7 +59,7 @@ test('acceptance 4: at the limit a result opens the Paywall, and the garage stil
   await expectText(page, 'Restore purchases');
   await pressControl(page, 'Close');
   await pressControl(page, 'Garage', 'tab');
-  await expectText(page, 'No cars yet – scan or search to add one.');
+  await expectText(page, EMPTY_GARAGE_TEXT);
 });
 
 test('typing returns a scrolled list to its start', async ({ page }) => {

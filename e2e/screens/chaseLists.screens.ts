@@ -32,8 +32,7 @@ test('chase list with an owned car', async ({ page }) => {
   await openScreen(page, 'ChaseLists');
   await pressControl(page, /Super list/);
   await pressControl(page, 'Add to garage');
-  await expectText(page, 'Paid each');
-  await pressControl(page, 'Add to garage');
+  await pressControl(page, 'Save to garage');
   await pressControl(page, 'Back');
   await expectText(page, '1 of 15 owned');
   await captureScreen(page, 'chase-lists-owned');

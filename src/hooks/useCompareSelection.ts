@@ -1,6 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
-import { BackHandler } from 'react-native';
+import { BackHandler, Keyboard } from 'react-native';
 
 import { useServices } from '../context/ServicesContext';
 import type { Release } from '../domain/catalog';
@@ -42,9 +42,13 @@ export function useCompareSelection(): CompareSelection {
 
   return {
     selectedReleases,
-    startSelection: () => setSelectedReleases([]),
+    startSelection() {
+      Keyboard.dismiss();
+      setSelectedReleases([]);
+    },
     cancelSelection,
     toggleRelease(release) {
+      Keyboard.dismiss();
       haptics.playFeedback('tick');
       setSelectedReleases(current => toggleSelection(current ?? [], release));
     },

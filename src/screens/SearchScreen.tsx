@@ -105,13 +105,13 @@ export function SearchScreen({
       </View>
       <KeyboardAvoidingView behavior="padding" style={styles.body}>
         {renderContent()}
-        {selectedReleases && (
-          <SelectionBar
-            releases={selectedReleases}
-            onRemove={selection.toggleRelease}
-          />
-        )}
       </KeyboardAvoidingView>
+      {selectedReleases && (
+        <SelectionBar
+          releases={selectedReleases}
+          onRemove={selection.toggleRelease}
+        />
+      )}
     </TabScreen>
   );
 }

@@ -6,7 +6,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
-import { spacing } from '../../constants/theme';
+import { colors, spacing } from '../../constants/theme';
 import type { Release } from '../../domain/catalog';
 import { compareReleases } from '../../domain/comparison';
 import { AppText } from '../common/AppText';
@@ -97,6 +97,11 @@ function computeTableWidth(screenWidth: number, columnCount: number): number {
 const styles = StyleSheet.create({
   header: { gap: 2 },
   image: { width: '100%', aspectRatio: 3 / 2, marginBottom: spacing.xs },
-  actions: { paddingHorizontal: spacing.screen, paddingVertical: spacing.sm },
+  actions: {
+    paddingHorizontal: spacing.screen,
+    paddingVertical: spacing.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
   button: { paddingHorizontal: spacing.xs },
 });

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, sizes, spacing } from '../../constants/theme';
 import type { Release } from '../../domain/catalog';
@@ -30,7 +30,6 @@ export function SelectionBar({
   const emptySlotCount = MAX_COMPARED_COUNT - releases.length;
 
   function openComparison(): void {
-    Keyboard.dismiss();
     navigation.navigate('Compare', {
       releaseIds: releases.map(release => release.id),
     });

@@ -81,6 +81,7 @@ export function FilterBar({
           <AppText
             variant="badge"
             color="textSecondary"
+            align="right"
             aria-live="polite"
             style={styles.count}
           >
@@ -112,5 +113,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
   },
-  count: { marginLeft: 'auto', fontFamily: fonts.mono, letterSpacing: -0.2 },
+  count: { flex: 1, minWidth: 56, fontFamily: fonts.mono, letterSpacing: -0.2 },
 });

@@ -1,5 +1,8 @@
+import Ticket from 'lucide-react-native/icons/ticket';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import { colors, sizes, spacing } from '../../constants/theme';
 import { useIsPro } from '../../hooks/useEntitlement';
 import { useRemainingFreeCount } from '../../hooks/useQuota';
 import { AppText } from '../common/AppText';
@@ -18,9 +21,12 @@ export function QuotaHint({
     return null;
   }
   return (
-    <AppText variant="caption" color="textSecondary">
-      {`${freeActivity} is free. ${describeCost(remainingCount)}`}
-    </AppText>
+    <View style={styles.hint}>
+      <Ticket size={sizes.icon} color={colors.accent} />
+      <AppText variant="caption" color="textSecondary" style={styles.text}>
+        {`${freeActivity} is free. ${describeCost(remainingCount)}`}
+      </AppText>
+    </View>
   );
 }
 
@@ -32,3 +38,8 @@ function describeCost(remainingCount: number): string {
     ? 'Opening a release uses your last free identification.'
     : `Opening a release uses 1 of your ${remainingCount} free identifications.`;
 }
+
+const styles = StyleSheet.create({
+  hint: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  text: { flex: 1 },
+});

@@ -8,6 +8,7 @@ import type { Release } from '../../domain/catalog';
 import { selectLatestSupers } from '../../domain/chaseLists';
 import type { CompareSelection } from '../../hooks/useCompareSelection';
 import { useIsPro } from '../../hooks/useEntitlement';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { useChaseReleases } from '../../hooks/useReleases';
 import { useRecentReleases } from '../../hooks/useSearch';
 import { Chip } from '../common/Chip';
@@ -40,6 +41,7 @@ export function SearchStartView({
   onOpen,
 }: SearchStartViewProps): ReactElement {
   const navigation = useNavigation();
+  const isCompact = useIsCompact();
   const currentYear = new Date().getFullYear();
   const recentQuery = useRecentReleases();
   const chaseQuery = useChaseReleases(currentYear - 1, currentYear);
@@ -58,15 +60,17 @@ export function SearchStartView({
   }
   return (
     <ScrollContent>
-      <QuotaHint freeActivity="Browsing" />
       {recentQuery.data?.length ? (
-        <ReleaseSection
-          title="Recent"
-          costLabel="Free to reopen for 24 hours"
-          releases={recentQuery.data}
-          selection={selection}
-          onOpen={onOpen}
-        />
+        <>
+          <QuotaHint freeActivity="Browsing" />
+          <ReleaseSection
+            title="Recent"
+            costLabel="Free to reopen for 24 hours"
+            releases={recentQuery.data}
+            selection={selection}
+            onOpen={onOpen}
+          />
+        </>
       ) : (
         <View style={styles.section}>
           <SectionHeader title="Try a search" />
@@ -76,7 +80,7 @@ export function SearchStartView({
                 key={text}
                 label={text}
                 accessibilityLabel={`Search for ${text}`}
-                leadingIcon={Search}
+                leadingIcon={isCompact ? undefined : Search}
                 onPress={() => onSearch(text)}
               />
             ))}

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { logRecoverableError } from '../logging';
 import type { Database, SqlExecutor } from '../types/database';
 import { indexCastings } from './searchIndexRepository';
 import {
@@ -16,17 +17,26 @@ export const CATALOG_VERSION: StoredValue<number> = {
   defaultValue: 0,
 };
 
-/** Installs the bundled catalog if it is newer, in one transaction. User tables stay. */
+/**
+ * Installs the bundled catalog if it is newer. User tables stay. A failure, as
+ * on a full disk, rejects only when there is no earlier catalog to start with.
+ */
 export async function installBundledCatalog(database: Database): Promise<void> {
   const bundledVersion = await database.getBundledCatalogVersion();
-  if (bundledVersion <= (await loadStoredValue(database, CATALOG_VERSION))) {
-    return;
+  const installedVersion = await loadStoredValue(database, CATALOG_VERSION);
+  if (installedVersion === CATALOG_VERSION.defaultValue) {
+    await replaceCatalog(database, bundledVersion);
+  } else if (installedVersion < bundledVersion) {
+    await replaceCatalog(database, bundledVersion).catch(logRecoverableError);
   }
-  await database.runWithBundledCatalog(() =>
+}
+
+function replaceCatalog(database: Database, version: number): Promise<void> {
+  return database.runWithBundledCatalog(() =>
     database.runTransaction(async transaction => {
       await runWithoutReleaseIndexes(transaction, copyBundledTables);
       await indexBundledCastings(transaction);
-      await saveStoredValue(transaction, CATALOG_VERSION, bundledVersion);
+      await saveStoredValue(transaction, CATALOG_VERSION, version);
     }),
   );
 }

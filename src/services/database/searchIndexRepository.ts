@@ -16,7 +16,10 @@ export function buildPrefixCondition(column: string, prefix: string): string {
   return `${column} BETWEEN ${prefix} AND ${prefix} || '~'`;
 }
 
-/** Replaces the search keys and search terms of `castings`. */
+/**
+ * Replaces the search keys and search terms of `castings`. A change to
+ * `buildSearchTerms` reaches a phone's other castings with a newer bundled catalog.
+ */
 export async function indexCastings(
   transaction: SqlExecutor,
   castings: CastingNames[],

@@ -87,7 +87,8 @@ export function findByToyNumberPrefix(
     RANKED_ORDER,
     bindValue => `
       matches AS NOT MATERIALIZED (
-        SELECT ${RANKS.toyNumber} AS rank, ${MATCH_COLUMNS} FROM releases
+        SELECT ${RANKS.toyNumber} AS rank, ${MATCH_COLUMNS}
+        FROM releases INDEXED BY releases_by_toy_number
         WHERE ${buildPrefixCondition('toy_number', bindValue(prefix))}
           AND ${buildFilterCondition(page.filters, bindValue)})`,
   );
@@ -97,9 +98,9 @@ export async function findByFilters(
   executor: SqlExecutor,
   page: PageRequest,
 ): Promise<MatchPage> {
+  const { yearRange, ...otherFilters } = page.filters;
+  const range = yearRange ?? (await loadCatalogYearRange(executor));
   // A list of years, unlike a range, lets SQLite seek each year's color in the index.
-  const range =
-    page.filters.yearRange ?? (await loadCatalogYearRange(executor));
   const years = range ? listYears(range) : [];
   return findMatches(
     executor,
@@ -109,7 +110,7 @@ export async function findByFilters(
       matches AS NOT MATERIALIZED (
         SELECT NULL AS rank, ${MATCH_COLUMNS} FROM releases
         WHERE year IN (${years.map(bindValue).join(', ')})
-          AND ${buildFilterCondition({ ...page.filters, yearRange: undefined }, bindValue)})`,
+          AND ${buildFilterCondition(otherFilters, bindValue)})`,
   );
 }
 

@@ -1,8 +1,13 @@
 import {
+  createScenario,
+  type Scenario,
+} from '../../../../dev/standIns/scenario';
+import {
   buildRelease,
   buildSuperRelease,
 } from '../../../../dev/testing/catalogFixture';
 import { buildDelta } from '../../../../dev/testing/deltaFixture';
+import { buildGarageItem } from '../../../../dev/testing/garageFixture';
 import {
   buildBundledCatalog,
   createEmptyDatabase,
@@ -15,6 +20,8 @@ import {
   InvalidDeltaError,
 } from '../catalogDeltaInstaller';
 import { CATALOG_VERSION } from '../catalogInstaller';
+import { saveGarageItem } from '../garageRepository';
+import { migrateDatabase } from '../migrations';
 import { prepareDatabase } from '../prepareDatabase';
 import { loadChaseReleases, loadReleases } from '../releaseRepository';
 import { loadStoredValue } from '../storedValueRepository';
@@ -26,19 +33,20 @@ const NEW_RELEASE = buildSuperRelease({
 });
 
 let bundledCatalog: ReturnType<typeof buildBundledCatalog>;
+let scenario: Scenario;
 let database: Database;
 
 beforeEach(async () => {
   bundledCatalog = buildBundledCatalog([OWNED_RELEASE]);
-  database = await createEmptyDatabase(bundledCatalog);
+  scenario = createScenario({});
+  database = await createEmptyDatabase(bundledCatalog, scenario);
 });
 
 async function launchWithGarage() {
   await prepareDatabase(database);
-  await database.execute(
-    `INSERT INTO garage_items (release_id, quantity, condition, currency, added_at, updated_at)
-     VALUES (?, 2, 'carded', 'USD', 0, 0)`,
-    [OWNED_RELEASE.id],
+  await saveGarageItem(
+    database,
+    buildGarageItem({ releaseId: OWNED_RELEASE.id }),
   );
 }
 
@@ -62,42 +70,40 @@ async function dumpDatabase() {
   return { objects, rows };
 }
 
-/** Returns `database` with transactions that fail after `statementCount` statements. */
-function injectFailure(statementCount: number): Database {
-  let remainingCount = statementCount;
+type Operation = (target: Database) => Promise<void>;
+
+/** Fails the transaction statement at `failureIndex`. Tells whether it was reached. */
+async function runWithFailure(operation: Operation, failureIndex: number) {
+  const failure = new Error('Interrupted');
+  let statementCount = 0;
   const wrapTransaction = (transaction: SqlExecutor): SqlExecutor => ({
     execute: (sql, parameters) =>
-      remainingCount-- > 0
-        ? transaction.execute(sql, parameters)
-        : Promise.reject(new Error('Interrupted')),
+      statementCount++ === failureIndex
+        ? Promise.reject(failure)
+        : transaction.execute(sql, parameters),
   });
-  return {
+  await operation({
     ...database,
-    runTransaction: operation =>
+    runTransaction: callback =>
       database.runTransaction(transaction =>
-        operation(wrapTransaction(transaction)),
+        callback(wrapTransaction(transaction)),
       ),
-  };
+  }).catch(error => expect(error).toBe(failure));
+  return statementCount > failureIndex;
 }
 
 /** Interrupts `operation` at each statement in turn. Returns the dump after each. */
-async function interruptUntilComplete(
-  operation: (failingDatabase: Database) => Promise<void>,
-) {
+async function interruptUntilComplete(operation: Operation) {
   const dumps = [];
-  while (true) {
-    try {
-      await operation(injectFailure(dumps.length));
-      expect(dumps.length).toBeGreaterThan(1);
-      return dumps;
-    } catch (error) {
-      expect(error).toEqual(new Error('Interrupted'));
-      dumps.push(await dumpDatabase());
-    }
+  while (await runWithFailure(operation, dumps.length)) {
+    dumps.push(await dumpDatabase());
   }
+  expect(dumps.length).toBeGreaterThan(1);
+  return dumps;
 }
 
 test('a first launch completes after interruptions at every statement', async () => {
+  await interruptUntilComplete(migrateDatabase);
   await interruptUntilComplete(prepareDatabase);
 
   expect(await findReleases('supra')).toEqual([OWNED_RELEASE]);
@@ -107,7 +113,7 @@ describe('a later launch', () => {
   beforeEach(launchWithGarage);
 
   test('writes nothing', async () => {
-    await expect(prepareDatabase(injectFailure(0))).resolves.toBeUndefined();
+    expect(await runWithFailure(prepareDatabase, 0)).toBe(false);
   });
 
   test('makes a newer bundled catalog searchable', async () => {
@@ -156,6 +162,16 @@ describe('a later launch', () => {
     const dumps = await interruptUntilComplete(prepareDatabase);
 
     expect(dumps).toEqual(dumps.map(() => expected));
+  });
+
+  test('starts with the installed catalog on a full disk', async () => {
+    const expected = await dumpDatabase();
+    replaceBundledCatalog([NEW_RELEASE], 2);
+    scenario.updateState({ disk: 'full' });
+
+    await prepareDatabase(database);
+
+    expect(await dumpDatabase()).toEqual(expected);
   });
 });
 
@@ -217,6 +233,17 @@ describe('a delta', () => {
     );
 
     expect(dumps).toEqual(dumps.map(() => expected));
+  });
+
+  test('changes nothing on a full disk', async () => {
+    const expected = await dumpDatabase();
+    scenario.updateState({ disk: 'full' });
+
+    await expect(
+      installCatalogDelta(database, buildDelta([NEW_RELEASE])),
+    ).rejects.toThrow('disk is full');
+
+    expect(await dumpDatabase()).toEqual(expected);
   });
 });
 
