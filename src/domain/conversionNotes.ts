@@ -23,11 +23,11 @@ export function describeConversions(
   if (convertedCount > 0 && exchangeRates) {
     const sales = formatCount(convertedCount, 'sale');
     const date = formatDate(exchangeRates.publishedOn);
-    sentences.push(`${sales} converted at ${date} exchange rates.`);
+    sentences.push(`${sales} converted at ${date} rates.`);
   }
   if (omittedCount > 0) {
     const sales = formatCount(omittedCount, 'sale');
-    sentences.push(`${sales} left out for lack of an exchange rate.`);
+    sentences.push(`${sales} left out: no exchange rate.`);
   }
   return sentences;
 }

@@ -10,7 +10,7 @@ import {
   type CompGroup,
   type PriceSummary,
 } from './prices';
-import { compareNewestFirst, type Condition } from './sale';
+import { compareNewestFirst, CONDITIONS, type Condition } from './sale';
 
 export interface MonthlyMedian {
   medianCents: number;
@@ -49,6 +49,13 @@ export function buildPriceHistory({
     comps,
     months: listMonths(comps).map(month => summarizeMonth(month, comps)),
   };
+}
+
+/** Returns every median of `history`, of both conditions. */
+export function listMedianCents({ months }: PriceHistory): number[] {
+  return months.flatMap(({ medians }) =>
+    CONDITIONS.flatMap(condition => medians[condition]?.medianCents ?? []),
+  );
 }
 
 /**

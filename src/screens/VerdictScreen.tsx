@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import Sparkles from 'lucide-react-native/icons/sparkles';
-import { useRef, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { PAINTS } from '../components/artwork/paints';
 import { BaseCodeCard } from '../components/baseCode/BaseCodeCard';
@@ -15,6 +15,7 @@ import { ChaseStatus } from '../components/verdict/ChaseStatus';
 import { RecentSales } from '../components/verdict/RecentSales';
 import { ReleaseDetails } from '../components/verdict/ReleaseDetails';
 import { SuperPriceNotice } from '../components/verdict/SuperPriceNotice';
+import { useHeroScroll } from '../components/verdict/useHeroScroll';
 import { VerdictHero } from '../components/verdict/VerdictHero';
 import type { Release } from '../domain/catalog';
 import { SALES_WINDOW_DAYS } from '../domain/prices';
@@ -32,26 +33,17 @@ export function VerdictScreen({
 
 function Verdict({ release }: { release: Release }): ReactElement {
   const navigation = useNavigation();
-  const heroHeight = useRef(0);
-  const [isHeroHidden, setIsHeroHidden] = useState(false);
+  const hero = useHeroScroll();
   const releaseId = release.id;
 
   return (
     <StackScreen
-      title={isHeroHidden ? release.castingName : undefined}
+      title={hero.isHidden ? release.castingName : undefined}
       glowColor={PAINTS[release.colorFamily].base}
+      glowOpacity={hero.visibleFraction}
     >
-      <ScrollContent
-        onScroll={({ nativeEvent }) =>
-          setIsHeroHidden(nativeEvent.contentOffset.y > heroHeight.current)
-        }
-      >
-        <VerdictHero
-          release={release}
-          onLayout={({ nativeEvent }) => {
-            heroHeight.current = nativeEvent.layout.height;
-          }}
-        />
+      <ScrollContent onScroll={hero.onScroll}>
+        <VerdictHero release={release} onLayout={hero.onHeroLayout} />
         <ChaseStatus release={release} />
         <SectionHeader
           title="Sold prices"

@@ -45,7 +45,7 @@ export function HistoryContent({
           months={months.map(entry => entry.month)}
           {...selection}
         />
-        <MonthMedians medians={medians} currency={currency} />
+        <MonthMedians medians={medians} history={history} />
         <HistoryChart history={history} {...selection} />
         {months.length === 1 && (
           <AppText variant="caption" color="textSecondary">

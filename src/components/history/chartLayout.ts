@@ -3,9 +3,9 @@ import { line } from 'd3-shape';
 
 import type { Point } from '../../domain/geometry';
 import { createUniformFormatter } from '../../domain/money';
-import type { PriceHistory } from '../../domain/priceHistory';
+import { listMedianCents, type PriceHistory } from '../../domain/priceHistory';
 import { CONDITIONS, type Condition } from '../../domain/sale';
-import { GLYPH_WIDTH_RATIO } from '../prices/rangeLayout';
+import { GLYPH_WIDTH_RATIO } from '../prices/textMetrics';
 
 export const PLOT_HEIGHT = 164;
 
@@ -20,7 +20,7 @@ const TARGET_TICK_COUNT = 4;
 /** Extends the price axis beyond the medians, so that a single one has an axis. */
 const DOMAIN_MARGIN_RATIO = 0.05;
 
-export interface SeriesLayout {
+interface SeriesLayout {
   condition: Condition;
   /** An SVG path that is interrupted at each month without sales. */
   path: string;
@@ -33,14 +33,13 @@ export interface ChartLayout {
   series: SeriesLayout[];
 }
 
-/** Places the price axis and one equally wide column for each month in `width`. */
+/** Positions the price axis and one equally wide column for each month in `width`. */
 export function computeChartLayout(
-  { months, currency }: PriceHistory,
+  history: PriceHistory,
   width: number,
 ): ChartLayout {
-  const amounts = months.flatMap(({ medians }) =>
-    CONDITIONS.flatMap(condition => medians[condition]?.medianCents ?? []),
-  );
+  const { months, currency } = history;
+  const amounts = listMedianCents(history);
   const priceScale = scaleLinear(
     [
       Math.min(...amounts) * (1 - DOMAIN_MARGIN_RATIO),

@@ -8,7 +8,7 @@ import { TRIM_NOTE } from './priceTexts';
 import { RangeCards } from './RangeCards';
 import { SaleList } from './SaleList';
 
-const SCOPE_NOTE = `Single cars sold in the last ${SALES_WINDOW_DAYS} days. No lots, customs or asking prices.`;
+const SCOPE_NOTE = `Completed sales from the last ${SALES_WINDOW_DAYS} days. No lots, customs or asking prices.`;
 
 interface CompsContentProps {
   summary: PriceSummary;

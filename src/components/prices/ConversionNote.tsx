@@ -18,7 +18,7 @@ export function ConversionNote({
   }
   return (
     <AppText variant="caption" color="textSecondary">
-      {sentences.join(' ')}
+      {sentences.join('\n')}
     </AppText>
   );
 }

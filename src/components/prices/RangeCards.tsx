@@ -1,14 +1,14 @@
 import { useState, type ReactElement } from 'react';
-import { PixelRatio, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { spacing } from '../../constants/theme';
 import { formatMoneyRange } from '../../domain/money';
 import type { ConditionPrices } from '../../domain/prices';
-import { MAX_FONT_SCALE } from '../common/AppText';
 import { ConversionNote } from './ConversionNote';
 import { RangeCard } from './RangeCard';
 import { computeRangeLayout, RANGE_CARD_GAP } from './rangeLayout';
+import { getFontScale } from './textMetrics';
 
 /** The width of "Not enough sales", in characters of a range. */
 const NO_RANGE_CHARACTER_COUNT = 13;
@@ -25,7 +25,7 @@ export function RangeCards({
     rowWidth,
     cardCount: groups.length,
     characterCount: Math.max(...groups.map(countRangeCharacters)),
-    fontScale: Math.min(PixelRatio.getFontScale(), MAX_FONT_SCALE),
+    fontScale: getFontScale(),
   });
 
   return (

@@ -32,9 +32,9 @@ export function RangePlot({
   color,
 }: RangePlotProps): ReactElement {
   const hasTrimmedSales = comps.some(comp => comp.isTrimmed);
-  // The extra cent keeps the domain non-empty when low equals high.
+  // The margin keeps the domain non-empty when low equals high.
   const scale = scaleLinear(
-    [range.lowCents - 1, range.highCents + 1],
+    [range.lowCents - 0.1, range.highCents + 0.1],
     hasTrimmedSales ? TRIMMED_BAND_EXTENT : BAND_EXTENT,
   );
 

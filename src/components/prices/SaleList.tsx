@@ -76,8 +76,11 @@ export function SaleList({
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.screen, paddingBottom: spacing.lg },
   header: { gap: spacing.md, paddingBottom: spacing.md },
-  // Together, the rows look like one `ListCard`.
+  // The rows look like one `ListCard`. They overlap by a point, so that rounding
+  // in the list's layout cannot leave a gap between them.
   row: {
+    marginBottom: -1,
+    paddingBottom: 1,
     paddingHorizontal: cardStyles.card.padding,
     borderLeftWidth: 1,
     borderRightWidth: 1,
@@ -90,6 +93,7 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radii.card,
   },
   lastRow: {
+    paddingBottom: 0,
     borderBottomWidth: 1,
     borderBottomLeftRadius: radii.card,
     borderBottomRightRadius: radii.card,

@@ -1,10 +1,8 @@
 import { spacing, typography } from '../../constants/theme';
 import { cardStyles } from '../common/Card';
+import { GLYPH_WIDTH_RATIO } from './textMetrics';
 
 export const RANGE_CARD_GAP = spacing.sm;
-
-/** The width of every JetBrains Mono glyph, as a fraction of the font size. */
-export const GLYPH_WIDTH_RATIO = 0.6;
 
 const MIN_FONT_SIZE = 17;
 

@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 
 import type { Release } from '../../domain/catalog';
+import { countComps } from '../../domain/prices';
 import { isOnSuperList } from '../../domain/superCheck';
+import { usePrices } from '../../hooks/usePrices';
 import { useSuperStatus } from '../../hooks/useSuperCheck';
 import { Notice } from '../common/Notice';
 
@@ -17,7 +19,11 @@ export function SuperPriceNotice({
   release: Release;
 }): ReactElement | null {
   const { result } = useSuperStatus(release);
-  if (!isOnSuperList(release) || result === 'yes') {
+  const { status, summary } = usePrices(release.id);
+  const expectsPrices = summary
+    ? countComps(summary) > 0
+    : status === 'loading';
+  if (!isOnSuperList(release) || result === 'yes' || !expectsPrices) {
     return null;
   }
   return (
