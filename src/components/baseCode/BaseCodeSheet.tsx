@@ -9,10 +9,10 @@ import { TextField } from '../common/TextField';
 import { Diagram } from '../superCheck/Diagram';
 import { BaseCodeResult } from './BaseCodeResult';
 
-const FORMAT_ERROR = 'Enter one letter and a week from 01 to 53, like S21.';
+const FORMAT_ERROR = 'Enter one letter and a week (01–53), like S21.';
 
 const BASE_LEGEND = [
-  'The code: a letter for the year it was made, then the week. Its position varies.',
+  'A year letter and a week, stamped anywhere on the base. Many cars are made the year before their release.',
   'A factory rivet is smooth and evenly rolled over.',
 ];
 

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import type { Release } from '../../domain/catalog';
 import { FIRST_SUPER_YEAR } from '../../domain/chaseLists';
@@ -10,6 +11,7 @@ import {
 } from '../../domain/superCheck';
 import { getTellListing } from '../../domain/superListing';
 import type { SuperVersions } from '../../domain/superVersions';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { ListCard } from '../common/ListCard';
 import { ListRow } from '../common/ListRow';
 import { ANSWER_ICONS, ANSWER_LABELS } from './resultText';
@@ -36,18 +38,21 @@ export function EvidenceCard({
   answers,
   onRecheck,
 }: EvidenceCardProps): ReactElement {
+  const isCompact = useIsCompact();
   const listAnswer = isOnSuperList(release) ? 'yes' : 'no';
   return (
     <ListCard>
-      <ListRow
-        title={
-          release.year < FIRST_SUPER_YEAR
-            ? 'On a Super list'
-            : `On the ${release.year} Super list`
-        }
-        value={ANSWER_LABELS[listAnswer]}
-        {...ANSWER_ICONS[listAnswer]}
-      />
+      <View style={!isCompact && styles.listRow}>
+        <ListRow
+          title={
+            release.year < FIRST_SUPER_YEAR
+              ? 'On a Super list'
+              : `On the ${release.year} Super list`
+          }
+          value={ANSWER_LABELS[listAnswer]}
+          {...ANSWER_ICONS[listAnswer]}
+        />
+      </View>
       {TELLS.map(tell => (
         <ListRow
           key={tell}
@@ -60,3 +65,8 @@ export function EvidenceCard({
     </ListCard>
   );
 }
+
+const styles = StyleSheet.create({
+  // Aligns this row's value with those of the rows that end in a chevron.
+  listRow: { paddingRight: 30 },
+});

@@ -23,9 +23,7 @@ export function ExceptionCard({
   const feature = TELL_GUIDES[tell].feature.toLowerCase();
   return (
     <LabeledCard isHighlighted label="This Super is different">
-      <AppText variant="caption">
-        It isn't listed with {feature}. Compare:
-      </AppText>
+      <AppText variant="caption">It isn't listed with {feature}.</AppText>
       <View style={styles.columns}>
         {VERSIONS.map(version => (
           <View key={version} accessible style={styles.column}>

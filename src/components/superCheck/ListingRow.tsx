@@ -25,7 +25,7 @@ function describeListing({ tell, year, versions }: ListingRowProps): {
       title: 'No Super to compare with',
       description:
         year < FIRST_SUPER_YEAR
-          ? `This car is from ${year}. Supers began in ${FIRST_SUPER_YEAR}.`
+          ? `Supers began in ${FIRST_SUPER_YEAR}.`
           : `This casting isn't on the ${year} Super list.`,
     };
   }
@@ -34,7 +34,7 @@ function describeListing({ tell, year, versions }: ListingRowProps): {
   return listing
     ? {
         title: listing.superValue,
-        description: `The listed ${field} of the ${year} Super`,
+        description: `Listed ${field} of the ${year} Super`,
       }
     : {
         title: `No ${field} listed for this Super`,

@@ -1,8 +1,9 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
 import type { Release } from '../../domain/catalog';
+import type { Size } from '../../domain/geometry';
 import type { SuperResult } from '../../domain/superCheck';
 import { useIsCompact } from '../../hooks/useIsCompact';
 import { AppText } from '../common/AppText';
@@ -10,6 +11,11 @@ import { FadeInView } from '../common/FadeInView';
 import { ReleaseImage } from '../release/ReleaseImage';
 import { RESULT_TITLES } from './resultText';
 import { Sparkles } from './Sparkles';
+
+const IMAGE_HEIGHTS = { super: 128, regular: 104, compact: 72 };
+
+/** The proportions of the frame until a photo replaces them with its own. */
+const ARTWORK_SIZE: Size = { width: 284, height: 128 };
 
 interface ResultHeaderProps {
   release: Release;
@@ -24,14 +30,19 @@ export function ResultHeader({
 }: ResultHeaderProps): ReactElement {
   const isCompact = useIsCompact();
   const isSuper = result === 'yes';
-  const plainImageStyle = isCompact ? styles.compactImage : styles.image;
+  const [imageSize, setImageSize] = useState(ARTWORK_SIZE);
+  const layout = isCompact ? 'compact' : 'regular';
+  const height = IMAGE_HEIGHTS[isSuper ? 'super' : layout];
+  const width = (height * imageSize.width) / imageSize.height;
+
   return (
     <FadeInView style={styles.header}>
       <View>
         <ReleaseImage
           isTransparent
           release={release}
-          style={isSuper ? styles.superImage : plainImageStyle}
+          onPhotoLoad={setImageSize}
+          style={{ width, height }}
         />
         {isSuper && <Sparkles />}
       </View>
@@ -47,7 +58,4 @@ export function ResultHeader({
 
 const styles = StyleSheet.create({
   header: { alignItems: 'center', gap: spacing.xs, marginBottom: spacing.xs },
-  superImage: { width: 284, height: 128 },
-  image: { width: 240, height: 100 },
-  compactImage: { width: 170, height: 66 },
 });

@@ -5,6 +5,7 @@ import type { Release } from '../../domain/catalog';
 import { listCaveats } from '../../domain/superCaveats';
 import {
   filterTells,
+  isOnSuperList,
   type Answers,
   type SuperResult,
   type Tell,
@@ -13,6 +14,7 @@ import {
   suggestOtherVersions,
   type SuperVersions,
 } from '../../domain/superVersions';
+import { joinParts } from '../../domain/text';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { BaseCodeCard } from '../baseCode/BaseCodeCard';
 import { Notice } from '../common/Notice';
@@ -27,6 +29,8 @@ import { ResultActions } from './ResultActions';
 import { ResultHeader } from './ResultHeader';
 import { describeReason, RESULT_TITLES } from './resultText';
 import { VersionComparison } from './VersionComparison';
+
+const SUPER_MATCH_NOTE = 'But your answers match its Super version.';
 
 const SAVE_ERROR_TITLE = "Couldn't save this check";
 
@@ -52,9 +56,15 @@ export function ResultStep({
   onRecheck,
 }: ResultStepProps): ReactElement {
   const navigation = useNavigation();
-  const reason = describeReason(release, answers, isListIncomplete);
   const openTells = result === 'cantTell' ? filterTells(answers, 'unsure') : [];
   const otherVersions = suggestOtherVersions(release, answers, versions);
+  const reason = joinParts(
+    [
+      describeReason(release, answers, isListIncomplete),
+      otherVersions.some(isOnSuperList) ? SUPER_MATCH_NOTE : null,
+    ],
+    ' ',
+  );
 
   // The error notice interrupts the announcement, so a failure repeats it.
   const summary = `${RESULT_TITLES[result]}. ${reason}`;
@@ -104,7 +114,7 @@ export function ResultStep({
           </>
         )}
         <CaveatList caveats={listCaveats(release, answers, isListIncomplete)} />
-        {result !== 'no' && <BaseCodeCard release={release} />}
+        {isOnSuperList(release) && <BaseCodeCard release={release} />}
       </ScrollContent>
       <ResultActions
         release={release}

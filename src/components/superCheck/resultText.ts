@@ -50,7 +50,7 @@ const TELL_REASONS: Record<Answer, Record<Answer, string>> = {
   unsure: {
     yes: 'The tires match. The paint will settle it.',
     no: "The tires don't match the Super's.",
-    unsure: 'The paint and the tires are both still open.',
+    unsure: 'Paint and tires are both still open.',
   },
 };
 

@@ -54,7 +54,7 @@ export const TELL_GUIDES: Record<Tell, TellGuide> = {
     references: {
       super: {
         image: paintSuper,
-        caption: 'Glows from under a see-through coat',
+        caption: 'Metal glows under a tinted coat',
         diagram: {
           source: paintSuperDiagram,
           legend: [
