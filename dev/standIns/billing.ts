@@ -1,28 +1,73 @@
+import { millisecondsInWeek, millisecondsInYear } from 'date-fns/constants';
+
 import {
   FREE_ENTITLEMENT,
   type Entitlement,
+  type Plan,
 } from '../../src/domain/entitlement';
-import type { Billing } from '../../src/services/types/billing';
+import type { Billing, Product } from '../../src/services/types/billing';
 import type { Scenario } from './scenario';
 
+export const STORE_DELAY_MS = 20_000;
+
+const PRODUCTS: Product[] = [
+  { plan: 'annual', localizedPrice: '$29.99' },
+  { plan: 'lifetime', localizedPrice: '$69.99' },
+  { plan: 'weekly', localizedPrice: '$3.99' },
+];
+
+const PERIODS_MS = { annual: millisecondsInYear, weekly: millisecondsInWeek };
+
+/** A store whose account is the scenario's `tier` and whose behavior is its `store`. */
 export function createFakeBilling(scenario: Scenario): Billing {
+  let activePlan: Plan = 'annual';
+
+  async function connectToStore(): Promise<void> {
+    const { network, store } = scenario.getState();
+    if (store === 'delay') {
+      await new Promise<void>(resolve => setTimeout(resolve, STORE_DELAY_MS));
+    }
+    if (store === 'unavailable' || network === 'offline') {
+      throw new Error('The store is unreachable.');
+    }
+  }
+
   async function getEntitlement(): Promise<Entitlement> {
-    return scenario.getState().tier === 'pro'
-      ? { tier: 'pro', plan: 'lifetime', expiresAt: null }
-      : FREE_ENTITLEMENT;
+    const { store, tier } = scenario.getState();
+    // Both real stores report an active plan from the device, without a network.
+    if (tier === 'pro' && store !== 'unavailable') {
+      const expiresAt =
+        activePlan === 'lifetime' ? null : Date.now() + PERIODS_MS[activePlan];
+      return { tier, plan: activePlan, expiresAt };
+    }
+    await connectToStore();
+    return FREE_ENTITLEMENT;
   }
 
   return {
-    getProducts: async () => [
-      { plan: 'annual', localizedPrice: '$29.99' },
-      { plan: 'lifetime', localizedPrice: '$69.99' },
-      { plan: 'weekly', localizedPrice: '$3.99' },
-    ],
-    async purchase() {
-      scenario.updateState({ tier: 'pro' });
-      return { status: 'purchased', entitlement: await getEntitlement() };
+    async getProducts() {
+      await connectToStore();
+      return PRODUCTS;
     },
-    restore: getEntitlement,
+    async purchase(plan) {
+      await connectToStore();
+      switch (scenario.getState().store) {
+        case 'cancel':
+          return { status: 'cancelled' };
+        case 'pending':
+          return { status: 'pending' };
+        case 'failure':
+          throw new Error(`The purchase of the ${plan} plan failed.`);
+        default:
+          activePlan = plan;
+          scenario.updateState({ tier: 'pro' });
+          return { status: 'purchased', entitlement: await getEntitlement() };
+      }
+    },
+    async restore() {
+      await connectToStore();
+      return getEntitlement();
+    },
     currentEntitlement: getEntitlement,
   };
 }

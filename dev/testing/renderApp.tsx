@@ -1,3 +1,4 @@
+import { focusManager } from '@tanstack/react-query';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
 import { App } from '../../App';
@@ -50,5 +51,10 @@ export async function pressControl(name: string | RegExp, role = 'button') {
 
 export async function enterText(label: string | RegExp, text: string) {
   fireEvent.changeText(screen.getByLabelText(label), text);
+  await flushUpdates();
+}
+
+export async function returnToForeground() {
+  act(() => focusManager.onFocus());
   await flushUpdates();
 }

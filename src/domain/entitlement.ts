@@ -1,3 +1,4 @@
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import { z } from 'zod';
 
 export const PLANS = ['annual', 'lifetime', 'weekly'] as const;
@@ -18,9 +19,20 @@ export type Entitlement = z.infer<typeof entitlementSchema>;
 
 export const FREE_ENTITLEMENT: Entitlement = { tier: 'free' };
 
-export function hasProAccess(entitlement: Entitlement, now: number): boolean {
-  return (
-    entitlement.tier === 'pro' &&
-    (entitlement.expiresAt === null || entitlement.expiresAt > now)
+/**
+ * Returns the milliseconds until the store must be asked again, or null for a
+ * plan without an expiry. Passing `expiresAt` does not itself end a plan,
+ * because only the store knows whether it was renewed.
+ */
+export function computeRecheckDelay(
+  entitlement: Entitlement,
+  now: number,
+): number | null {
+  if (entitlement.tier === 'free' || entitlement.expiresAt === null) {
+    return null;
+  }
+  return Math.min(
+    Math.max(entitlement.expiresAt - now, millisecondsInMinute),
+    millisecondsInDay,
   );
 }

@@ -1,0 +1,21 @@
+/** The selectable display currencies. The European Central Bank publishes a rate for each. */
+export const CURRENCY_NAMES: Record<string, string> = {
+  USD: 'US dollar',
+  EUR: 'Euro',
+  GBP: 'British pound',
+  CAD: 'Canadian dollar',
+  AUD: 'Australian dollar',
+  BRL: 'Brazilian real',
+  INR: 'Indian rupee',
+  IDR: 'Indonesian rupiah',
+  JPY: 'Japanese yen',
+  MYR: 'Malaysian ringgit',
+  MXN: 'Mexican peso',
+  NZD: 'New Zealand dollar',
+  PHP: 'Philippine peso',
+  PLN: 'Polish złoty',
+  SGD: 'Singapore dollar',
+  ZAR: 'South African rand',
+  SEK: 'Swedish krona',
+  CHF: 'Swiss franc',
+};
