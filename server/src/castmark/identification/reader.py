@@ -18,6 +18,7 @@ UPRIGHT_CONFIDENCE = 0.9
 # A line with this confidence in every character is not read again by a later pass.
 FINAL_CONFIDENCE = 0.9
 MIN_CONFIDENCE = 0.5
+MAX_MAGNIFICATION = 3
 # Only legal text has longer lines, and it would take most of a card back's time.
 MAX_ASPECT_RATIO = 24
 DIRECTION_SAMPLE_COUNT = 4
@@ -46,7 +47,7 @@ class PhotoReader:
         """Locate the lines in `region`, resized to `pixel_count`, from its top to its bottom."""
         if self._deadline.has_expired():
             return []
-        scale = (pixel_count / (region.width * region.height)) ** 0.5
+        scale = min(MAX_MAGNIFICATION, (pixel_count / (region.width * region.height)) ** 0.5)
         crop = crop_box(self.image, region, scale)
         return [
             region.convert_from_local(

@@ -12,8 +12,8 @@ from starlette.formparsers import MultiPartParser
 from castmark.identification.scheduler import OverloadError, ScanScheduler
 from castmark.identification.schemas import IdentifyReply, ScanMode
 from castmark.identification.upload import (
-    MAX_PIXEL_COUNT,
     MAX_UPLOAD_BYTES,
+    SIZE_LIMIT_MESSAGE,
     InvalidImageError,
     open_jpeg,
 )
@@ -28,9 +28,7 @@ ERROR_RESPONSES: dict[int | str, dict[str, Any]] = {
     400: {"model": ErrorReply, "description": "The form or the JPEG is truncated or corrupt."},
     413: {
         "model": ErrorReply,
-        "description": (
-            f"The body exceeds {MAX_UPLOAD_BYTES} bytes or the image {MAX_PIXEL_COUNT} pixels."
-        ),
+        "description": f"The body exceeds {MAX_UPLOAD_BYTES} bytes, or the {SIZE_LIMIT_MESSAGE}.",
         # Starlette rejects an excessive Content-Length in plain text.
         "content": {"text/plain": {"schema": {"type": "string"}}},
     },
