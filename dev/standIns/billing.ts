@@ -1,4 +1,4 @@
-import { millisecondsInWeek, millisecondsInYear } from 'date-fns/constants';
+import { millisecondsInDay } from 'date-fns/constants';
 
 import {
   FREE_ENTITLEMENT,
@@ -16,7 +16,7 @@ const PRODUCTS: Product[] = [
   { plan: 'weekly', localizedPrice: '$3.99' },
 ];
 
-const PERIODS_MS = { annual: millisecondsInYear, weekly: millisecondsInWeek };
+const PERIOD_DAYS = { annual: 365, weekly: 7 };
 
 /** A store whose account is the scenario's `tier` and whose behavior is its `store`. */
 export function createFakeBilling(scenario: Scenario): Billing {
@@ -37,7 +37,9 @@ export function createFakeBilling(scenario: Scenario): Billing {
     // Both real stores report an active plan from the device, without a network.
     if (tier === 'pro' && store !== 'unavailable') {
       const expiresAt =
-        activePlan === 'lifetime' ? null : Date.now() + PERIODS_MS[activePlan];
+        activePlan === 'lifetime'
+          ? null
+          : Date.now() + PERIOD_DAYS[activePlan] * millisecondsInDay;
       return { tier, plan: activePlan, expiresAt };
     }
     await connectToStore();
