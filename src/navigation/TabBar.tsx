@@ -11,6 +11,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../components/common/AppText';
 import { Touchable } from '../components/common/Touchable';
 import { colors, spacing } from '../constants/theme';
+import { useIsCompact } from '../hooks/useIsCompact';
 import type { TabRoutes } from './routes';
 
 const TABS: Record<keyof TabRoutes, { label: string; icon: LucideIcon }> = {
@@ -27,6 +28,7 @@ export function TabBar({
   navigation,
   insets,
 }: BottomTabBarProps): ReactElement {
+  const isCompact = useIsCompact();
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {state.routes.map((route, index) => {
@@ -50,7 +52,7 @@ export function TabBar({
             label={label}
             aria-selected={isSelected}
             onPress={selectTab}
-            style={styles.tab}
+            style={[styles.tab, !isCompact && styles.equalWidth]}
           >
             <Icon size={22} color={colors[color]} />
             <AppText variant="badge" color={color} allowFontScaling={false}>
@@ -71,10 +73,11 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surfaceSunken,
   },
   tab: {
-    flex: 1,
+    flexGrow: 1,
     alignItems: 'center',
     gap: 3,
     paddingTop: spacing.sm,
     paddingBottom: 6,
   },
+  equalWidth: { flexBasis: 0 },
 });

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
+import { AppText } from '../components/common/AppText';
 import { ScrollContent } from '../components/common/ScrollContent';
 import { StackScreen } from '../components/common/StackScreen';
 import { PaywallHeader } from '../components/paywall/PaywallHeader';
@@ -39,6 +40,9 @@ export function PaywallScreen(props: StackRouteProps<'Paywall'>): ReactElement {
           isDisabled={storeRequest.isPending}
           onSelect={setSelectedPlan}
         />
+        <AppText variant="caption" color="textSecondary" align="center">
+          Your garage and chase lists stay free.
+        </AppText>
       </ScrollContent>
       <PurchaseFooter product={product} storeRequest={storeRequest} />
     </StackScreen>

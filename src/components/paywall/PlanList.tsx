@@ -28,7 +28,7 @@ export function PlanList({
         tone="error"
         icon={Store}
         title="The store isn't available"
-        message="Check your connection. Your garage, search and chase lists still work."
+        message="Check your connection."
         action={{ label: 'Try again', onPress: refetch }}
       />
     ) : (

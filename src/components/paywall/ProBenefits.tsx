@@ -12,7 +12,7 @@ const BENEFITS = [
   { icon: InfinityIcon, text: 'Unlimited scans and lookups' },
   { icon: ReceiptText, text: 'Every sale, with its date and link' },
   { icon: ChartLine, text: 'Price history for each release' },
-  { icon: Wallet, text: 'What your garage is worth, against what you paid' },
+  { icon: Wallet, text: "Your garage's worth vs. what you paid" },
 ];
 
 export function ProBenefits(): ReactElement {

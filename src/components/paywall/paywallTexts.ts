@@ -64,6 +64,6 @@ export function formatPlanPrice({ plan, localizedPrice }: Product): string {
 
 export function describeRenewal(plan: Plan): string {
   return plan === 'lifetime'
-    ? 'One payment, no renewal. Your garage stays free either way.'
-    : `Renews until you cancel, any time in your ${STORE.name} account. Your garage stays free.`;
+    ? 'One payment, no renewal.'
+    : 'Renews automatically. Cancel any time.';
 }
