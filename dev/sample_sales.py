@@ -67,7 +67,7 @@ def _generate_sales(release: ReleaseRow, today: date) -> Iterator[SaleRecord]:
     random = Random(release.id)
     appreciation = 1 + YEARLY_APPRECIATION * (today.year - release.year)
     carded_price = random.uniform(*CARDED_USD_PRICE_RANGES[release.line]) * appreciation
-    sale_counts = SALE_COUNTS_BY_TOY_NUMBER.get(
+    sale_counts: dict[Condition, int] = SALE_COUNTS_BY_TOY_NUMBER.get(
         release.toy_number, {"carded": random.randint(3, 12), "loose": random.randint(1, 6)}
     )
     for condition, sale_count in sale_counts.items():

@@ -3,8 +3,7 @@
 from collections.abc import Sequence
 from datetime import date, timedelta
 
-from sqlalchemy import text
-from sqlalchemy.orm import Session
+from sqlalchemy import Engine, text
 
 PRICE_WINDOW = timedelta(days=180)
 
@@ -24,9 +23,11 @@ _SELECT_SALES_JSON = text("""
 
 
 def load_recent_sales_json(
-    session: Session, release_ids: Sequence[str], today: date
+    engine: Engine, release_ids: Sequence[str], today: date
 ) -> dict[str, str]:
     """Map each known release id to a JSON array of its sales within PRICE_WINDOW, newest first."""
     parameters = {"release_ids": sorted(set(release_ids)), "first_date": today - PRICE_WINDOW}
-    rows = session.execute(_SELECT_SALES_JSON, parameters)
-    return {row.id: row.sales_json for row in rows}
+    # One statement needs no transaction, and autocommit saves its two round trips.
+    with engine.connect().execution_options(isolation_level="AUTOCOMMIT") as connection:
+        rows = connection.execute(_SELECT_SALES_JSON, parameters)
+        return {row.id: row.sales_json for row in rows}

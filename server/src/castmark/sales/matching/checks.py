@@ -136,7 +136,9 @@ def check_series(claims: Claims, candidate: Candidate) -> Evidence:
         return NO_WORDS
     if _is_confirmed(claims, candidate):
         return NO_WORDS
-    is_described = check_year(claims, candidate) and check_color(claims, candidate)
+    is_described = check_color(claims, candidate) and (
+        "zamac" in claims.color_words or check_year(claims, candidate)
+    )
     return NO_WORDS if is_described and not has_key_phrase else None
 
 

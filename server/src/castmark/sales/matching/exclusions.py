@@ -4,8 +4,9 @@ import re
 
 from castmark.sales.matching.mentions import Mentions
 from castmark.sales.matching.name_index import NameMatch
+from castmark.sales.matching.second_car import has_second_car
 from castmark.sales.matching.title import Title
-from castmark.sales.matching.vocabulary import BRAND_WORDS, DESCRIPTIVE_WORDS, GROUP_BY_MAKE
+from castmark.sales.matching.vocabulary import BRAND_WORDS
 from castmark.sales.rejections import RejectionReason
 
 # Replaces the words of casting and series names, so that "Custom Otto" and "BMW X3" match no rule.
@@ -31,13 +32,14 @@ _UNSUPPORTED_PATTERN = _compile_phrases(
     r"you (?:pick|select)|u ?pick|pick|choose|choice|select your|random|assorted",
     r"possible|possibly|maybe|chance|unsearched|mystery (?:box|bag|pack)|grab bag",
     # Cars whose price is not that of the production release.
-    r"errors?|defect\w*|mis ?(?:card|packag|print|match)\w*|wrong|missing|upside down|backwards",
-    r"no tampos?|un ?spun|un ?rivet\w*|prototype|proto|pre ?production|test (?:shot|run)|fep",
+    r"errors?|defect\w*|mis ?(?:card|pack|print|match)\w*|wrong|missing|upside down|backwards",
+    r"un ?spun|un ?rivet\w*|prototype|proto|pre ?production|test (?:shot|run)|fep",
     r"sample|resin|employee|signed|autograph\w*|graded|afa|cas \d\d|psa|broken|junk",
-    r"for (?:parts|restoration)",
+    r"no (?:\w+ )?tampos?|for (?:parts|restoration)",
     # Items other than a car.
     rf"empty|no car|not included|(?:card|cardback|blister|box|package|body|hood|{_ACCESSORY}) only",
-    rf"{_ACCESSORY} for|fits|compatible|replacement|display (?:stand|frame)|diorama|poster",
+    rf"{_ACCESSORY} for|for hotwheels|fits|compatible|replacement|axles|holder|rack|shelf",
+    r"display (?:stand|frame)|diorama|poster|key ?ring",
     r"art print|canvas|key ?chain|t ?shirt|shirt|hoodie|hat|magnet|mug|ornament|nfth?|digital",
     r"(?<!with )(?<!and )(?<!no )(?<!sealed )(?:button|badge|patch|pin|sticker|decal)s?",
 )
@@ -56,14 +58,15 @@ _LOT_PATTERN = _compile_phrases(
     r"(?:sealed|full|master|unopened) case(?! [a-q] )|two(?! tone| door)|three",
     r"(?:and|plus|with) (?:the |a |its |\d )?(?:mainline|regular|reg|basic|bonus|extras?|more)",
     r"(?:mainline|regular|reg) (?:and|plus) super|(?:and|plus|with) (?:the |a |\d )?s?th",
+    rf"(?<=^ )(?!\d\d){_COUNT}|complete(?! with)|includes|including|others?|(?<! [a-q] )case with",
     r"sth (?:\w+ )*regular|regular (?:\w+ )*sth|(?:free|bonus|extra) (?:car|mainline)",
 )
-# "(2) Hot Wheels", "3 Hot Wheels" and "... (2)".
+# "(2)", "1-5" and "12 Hot Wheels".
 _COUNT_PATTERN = re.compile(
-    r"[(\[] ?(?:[2-9]|1\d) ?[)\]]|^\W*(?<![#'’‘])(?:[2-9]|1\d)[ -]+(?:\d{4} )?hot ?wheels",
+    r"[(\[] ?(?:[2-9]|1\d) ?[)\]]|(?<![\w-])1-(?:[2-9]|1\d)\b(?! ?days?)"
+    r"|^\W*(?<![#'’‘])(?:[2-9]|1\d)[ -]+(?:\d{4} )?hot ?wheels",
     re.IGNORECASE,
 )
-_MODEL_YEAR_PATTERN = re.compile(r"['’‘](\d\d) (?!hot ?wheels)", re.IGNORECASE)
 _ORIGIN_PATTERN = _compile_phrases(r"from (?:\w+ ){0,5}(?:set|case)")
 _PACK_PATTERN = _compile_phrases(rf"{_COUNT} ?(?:car )?(?:pack|pk)s?|multipack|gift ?pack")
 _PACK_CAR_PATTERN = _compile_phrases(r"from|out of|(?:pack|pk|multipack) (?:exclusive|only|car)")
@@ -72,7 +75,7 @@ _PACK_CAR_PATTERN = _compile_phrases(r"from|out of|(?:pack|pk|multipack) (?:excl
 def find_exclusion(mentions: Mentions) -> RejectionReason | None:
     """Return why the listing is not one unmodified Hot Wheels car, or None if it can be."""
     title = mentions.title
-    name_words = _collect_name_words(mentions)
+    name_words = _collect_name_words(mentions).union(map(str, title.hash_numbers))
     words = [NAME_PLACEHOLDER if word in name_words else word for word in title.words]
     text = _ORIGIN_PATTERN.sub(" ", f" {' '.join(words)} ")
     has_brand = bool(BRAND_WORDS & title.word_set or mentions.toy_number_words)
@@ -84,7 +87,7 @@ def find_exclusion(mentions: Mentions) -> RejectionReason | None:
         _LOT_PATTERN.search(text)
         or _COUNT_PATTERN.search(title.original_text)
         or (mentions_pack(title) and not _PACK_CAR_PATTERN.search(f" {title.text} "))
-        or _has_several_cars(mentions, title.word_set - name_words - mentions.series_words)
+        or has_second_car(mentions)
     )
     return "lot" if is_lot else None
 
@@ -109,33 +112,3 @@ def _is_custom_name(title: Title, match: NameMatch) -> bool:
     is_prefix = match.name.ordered_words[-1] != "custom"
     pairs = [("custom", word) if is_prefix else (word, "custom") for word in match.title_words]
     return title.words.count("custom") == 1 and any(pair in title.word_pairs for pair in pairs)
-
-
-def _has_several_cars(mentions: Mentions, other_words: set[str]) -> bool:
-    """Return whether the title has a second toy number, or `other_words` a second make or name."""
-    if not mentions.name_matches:
-        return False
-    best_match, *other_matches = mentions.name_matches
-    other_makes = filter(None, map(GROUP_BY_MAKE.get, other_words))
-    own_makes = best_match.name.make_groups
-    return (
-        len(mentions.toy_number_words) > 1
-        or len(own_makes.union(other_makes)) > max(len(own_makes), 1)
-        or any(
-            _is_second_name(match, best_match, mentions.title)
-            for match in other_matches
-            if (match.name.distinctive_words & other_words) - DESCRIPTIVE_WORDS
-        )
-        or len(set(_MODEL_YEAR_PATTERN.findall(mentions.title.original_text))) > 1
-    )
-
-
-def _is_second_name(match: NameMatch, best_match: NameMatch, title: Title) -> bool:
-    """A partial name counts after a conjunction, or as the whole model name of another make."""
-    if not match.missing_words:
-        return True
-    new_words = match.title_words - best_match.title_words
-    if any(("and", word) in title.word_pairs for word in new_words):
-        return True
-    has_other_make = not match.name.make_groups <= best_match.name.make_groups
-    return has_other_make and match.name.distinctive_words <= new_words

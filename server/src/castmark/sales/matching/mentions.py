@@ -1,5 +1,6 @@
 """Finds the castings, series and toy numbers of the catalog that a title mentions."""
 
+from collections import defaultdict
 from collections.abc import Sequence
 from typing import NamedTuple
 
@@ -8,13 +9,13 @@ from castmark.catalog.schemas import Casting
 from castmark.sales.matching.candidate import Candidate
 from castmark.sales.matching.casting_names import build_casting_names
 from castmark.sales.matching.name_index import CastingNameIndex, NameMatch
-from castmark.sales.matching.series import find_series_mentions
 from castmark.sales.matching.spelling import SpellingIndex
 from castmark.sales.matching.title import Title
-from castmark.sales.matching.vocabulary import GENERIC_WORDS, MINOR_WORDS
+from castmark.sales.matching.vocabulary import GENERIC_WORDS, MAKE_WORDS, MINOR_WORDS
 
 # A number that more releases share, such as X6999, denotes an assortment.
 MAX_TOY_NUMBER_RELEASE_COUNT = 30
+MIN_LARGE_SERIES_CASTING_COUNT = 10
 
 
 class Mentions(NamedTuple):
@@ -24,6 +25,8 @@ class Mentions(NamedTuple):
     words_by_series_phrase: dict[str, Sequence[str]]
     # The union of the values of `words_by_series_phrase`.
     series_words: set[str]
+    # Those of a large series, or of a series of the best casting. "Twin Mill" is also a series.
+    likely_series_words: set[str]
     toy_number_words: set[str]
 
 
@@ -32,7 +35,10 @@ class MentionFinder:
         casting_ids = {candidate.release.casting_id for candidate in candidates}
         names = build_casting_names([casting for casting in castings if casting.id in casting_ids])
         all_series = {candidate.series for candidate in candidates}
-        self._series_phrases = {phrase for series in all_series for phrase in series.phrases}
+        self._casting_ids_by_series_phrase: defaultdict[str, set[str]] = defaultdict(set)
+        for candidate in candidates:
+            for phrase in candidate.series.phrases:
+                self._casting_ids_by_series_phrase[phrase].add(candidate.release.casting_id)
         name_words = {word for name in names for word in name.words}
         series_words = {word for series in all_series for word in series.words}
         self._name_index = CastingNameIndex(names, SpellingIndex(names, series_words))
@@ -46,12 +52,33 @@ class MentionFinder:
 
     def find_mentions(self, title: Title) -> Mentions:
         toy_number_words = {word for word in title.words if word in self._candidates_by_toy_number}
-        words_by_series_phrase = find_series_mentions(title, self._series_phrases)
+        words_by_series_phrase = {
+            phrase: title.words_by_compound[phrase]
+            for phrase in self._casting_ids_by_series_phrase.keys() & title.compounds
+        }
         series_words = set[str]().union(*words_by_series_phrase.values())
         matches = self._name_index.find_matches(title, series_words)
         matches = _rank_matches(matches, title, series_words)
         matches += self._match_numbered_castings(title, toy_number_words, matches)
-        return Mentions(title, matches, words_by_series_phrase, series_words, toy_number_words)
+        likely_series_words = {
+            word
+            for phrase, words in words_by_series_phrase.items()
+            if matches and self._is_likely_series(phrase, matches[0])
+            for word in words
+        }
+        return Mentions(
+            title,
+            matches,
+            words_by_series_phrase,
+            series_words,
+            likely_series_words,
+            toy_number_words,
+        )
+
+    def _is_likely_series(self, phrase: str, best_match: NameMatch) -> bool:
+        casting_ids = self._casting_ids_by_series_phrase[phrase]
+        is_large = len(casting_ids) >= MIN_LARGE_SERIES_CASTING_COUNT
+        return is_large or best_match.name.casting_id in casting_ids
 
     def _match_numbered_castings(
         self, title: Title, toy_number_words: set[str], matches: list[NameMatch]
@@ -77,12 +104,17 @@ def _rank_matches(
     best_match = next(specific_matches, None)
     if best_match is None:
         return matches
-    # "'55 Chevy Gasser" is all of "'55 Chevy", but its next word continues a longer name.
+    # "'55 Chevy Gasser" has all of "'55 Chevy", but an adjacent word makes it a longer name.
     best_words = best_match.title_words
     next_words = {next_word for word, next_word in title.word_pairs if word in best_words}
-    next_words = next_words - best_words - series_words - MINOR_WORDS
-    for match in matches:
-        if next_words & match.name.distinctive_words and match.title_words > best_words:
-            best_match = match
-            break
+    extra_words = (
+        (next_words - series_words - MINOR_WORDS - set(title.year_words)) | {"custom"}
+    ) - best_words
+    model_words = best_words.difference(title.year_words) - MAKE_WORDS
+    longer_matches = (
+        match
+        for match in matches
+        if extra_words & match.title_words and model_words <= match.title_words
+    )
+    best_match = next(longer_matches, best_match)
     return [best_match, *(match for match in matches if match is not best_match)]

@@ -41,7 +41,7 @@ class CastingNameIndex:
         variants = self._spelling_index.find_variants(title)
         keys = sorted(self._names_by_key.keys() & title.compounds.union(variants))
         names = list(dict.fromkeys(chain.from_iterable(self._names_by_key[key] for key in keys)))
-        names = _remove_subsumed_names(names, title.word_set.union(variants) - series_words)
+        names = _remove_subsumed_names(names, title.word_set.union(variants), series_words)
         matches = [_match_name(name, title, variants, MIN_COVERAGE) for name in names]
         match_by_casting_id: dict[str, NameMatch] = {}
         for match in sorted(filter(None, matches), key=attrgetter("score"), reverse=True):
@@ -67,11 +67,19 @@ def _select_index_keys(name: CastingName) -> Set[str]:
     return name.distinctive_words.difference(light_words) or name.pair_compounds
 
 
-def _remove_subsumed_names(names: list[CastingName], words: set[str]) -> list[CastingName]:
+def _remove_subsumed_names(
+    names: list[CastingName], words: set[str], series_words: Set[str]
+) -> list[CastingName]:
     """Skip the scoring of every other Mustang if `words` has all of "Ford Mustang GTD"."""
     complete_names = [name.distinctive_words & words for name in names if name.main_words <= words]
-    longest_name = max(complete_names, key=len, default=frozenset())
-    return [name for name in names if not name.distinctive_words & words < longest_name]
+    longest_name = max(complete_names, key=len, default=frozenset[str]()) - series_words
+    short_years = {word[-2:] for word in words if word.isdigit()}
+    return [
+        name
+        for name in names
+        if not name.distinctive_words & words < longest_name
+        or (name.model_year_word and name.model_year_word[-2:] in short_years)
+    ]
 
 
 def _match_name(

@@ -8,6 +8,7 @@ from castmark.sales.matching.candidate import Candidate
 from castmark.sales.matching.checks import Check, select_checks
 from castmark.sales.matching.claims import Claims, build_claims
 from castmark.sales.matching.mentions import Mentions
+from castmark.sales.matching.name_index import NameMatch
 from castmark.sales.matching.vocabulary import MAKE_WORDS, MINOR_WORDS
 
 
@@ -48,7 +49,8 @@ class ReleaseSelector:
         required_words = (best_words - MINOR_WORDS) or best_words
         release_words = mentions.series_words.union(mentions.title.year_words)
         for match in mentions.name_matches:
-            remaining_words = required_words - match.title_words
+            is_alternative = _is_alternative_name(match, best_words, mentions.series_words)
+            remaining_words = set() if is_alternative else required_words - match.title_words
             if not remaining_words <= release_words:
                 continue
             claims = build_claims(mentions, match)
@@ -65,6 +67,15 @@ class ReleaseSelector:
         candidates_by_year = self._candidates_by_year_by_casting_id[casting_id]
         years = {year + offset for year in claims.release_years for offset in (-1, 0, 1)}
         return [candidate for year in years for candidate in candidates_by_year.get(year, ())]
+
+
+def _is_alternative_name(match: NameMatch, best_words: set[str], series_words: set[str]) -> bool:
+    """Return whether `match` is as likely as the best name: "'69 Corvette Stingray" has two."""
+    return (
+        match.missing_words <= MAKE_WORDS
+        and bool(match.name.distinctive_words & best_words)
+        and bool(match.title_words - best_words - series_words - MINOR_WORDS)
+    )
 
 
 def _collect_evidence(checks: list[Check], claims: Claims, candidate: Candidate) -> set[str] | None:

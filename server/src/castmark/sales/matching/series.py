@@ -1,11 +1,11 @@
 """Recognizes series names in titles."""
 
 import re
-from collections.abc import Iterator, Sequence, Set
+from collections.abc import Iterator
 from functools import lru_cache
 from typing import NamedTuple
 
-from castmark.sales.matching.title import YEAR_PATTERN, Title
+from castmark.sales.matching.title import YEAR_PATTERN
 from castmark.sales.matching.vocabulary import (
     GENERIC_WORDS,
     GROUP_BY_MAKE,
@@ -22,7 +22,8 @@ KEY_PHRASES = parse_words("""
 """)
 # Series names that titles use as plain descriptions.
 _INCIDENTAL_PHRASES = parse_words("""
-    bluecard internationalcard limitededition longcard musclecar racecar shortcard sportscar
+    bluecard darkblue internationalcard lightblue limitededition longcard musclecar racecar
+    shortcard sportscar
 """)
 
 _POSITION_PATTERN = re.compile(r"(\d+)/(\d+)")
@@ -51,11 +52,6 @@ def parse_series(text: str) -> Series:
         position=(int(position[1]), int(position[2])) if position else None,
         hash_number=int(hash_number[1]) if hash_number else None,
     )
-
-
-def find_series_mentions(title: Title, phrases: Set[str]) -> dict[str, Sequence[str]]:
-    """Return the words of `title` for each of `phrases` that it contains."""
-    return {phrase: title.words_by_compound[phrase] for phrase in title.compounds & phrases}
 
 
 @lru_cache(maxsize=16_384)

@@ -18,40 +18,37 @@ MIN_TWO_EDIT_WORD_LENGTH = 10
 
 class SpellingIndex:
     def __init__(self, names: Sequence[CastingName], series_words: Set[str]) -> None:
-        self._name_words = {word for name in names for word in name.words}
-        self._known_words = self._name_words | series_words
-        self._name_words_by_compound = {
-            compound: words
-            for name in names
-            for compound, words in index_compounds(name.ordered_words).items()
-            if len(words) > 1 and not compound.isdigit()
-        }
+        name_words = {word for name in names for word in name.words}
+        self._known_words = name_words | series_words | MINOR_WORDS
+        self._name_words_by_compound: defaultdict[str, set[str]] = defaultdict(set)
+        for name in names:
+            for compound, words in index_compounds(name.ordered_words).items():
+                if compound not in MINOR_WORDS and not compound.isdigit():
+                    self._name_words_by_compound[compound].update(words)
         self._name_words_by_initial: defaultdict[str, list[str]] = defaultdict(list)
-        for word in sorted(filter(str.isalpha, self._name_words)):
+        for word in sorted(filter(str.isalpha, name_words)):
             self._name_words_by_initial[word[0]].append(word)
-        self._get_name_words = lru_cache(maxsize=20_000)(self._find_name_words)
+        self._get_correction = lru_cache(maxsize=10_000)(self._find_correction)
 
     def find_variants(self, title: Title) -> dict[str, Sequence[str]]:
-        """Map name words to the title words that spell them: "f150" to "F 150", for example."""
+        """Map name words to the title words that misspell, join or split them."""
         variants: dict[str, Sequence[str]] = {
-            name_word: (word,) for word in title.words for name_word in self._get_name_words(word)
+            correction: (word,)
+            for word in title.words
+            if word not in self._known_words and (correction := self._get_correction(word))
         }
-        for compound in (title.compounds - title.word_set) & self._name_words:
-            variants[compound] = title.words_by_compound[compound]
-        return {word: words for word, words in variants.items() if word not in title.word_set}
+        for compound in sorted(self._name_words_by_compound.keys() & title.compounds):
+            for word in self._name_words_by_compound[compound] - title.word_set:
+                variants[word] = title.words_by_compound[compound]
+        return variants
 
-    def _find_name_words(self, word: str) -> Sequence[str]:
-        """Split a joined `word` such as "boneshaker", or correct a misspelled one."""
-        if word in MINOR_WORDS:
-            return ()
-        if word in self._name_words_by_compound:
-            return self._name_words_by_compound[word]
-        if word in self._known_words or len(word) < MIN_ONE_EDIT_WORD_LENGTH or not word.isalpha():
-            return ()
+    def _find_correction(self, word: str) -> str | None:
+        if len(word) < MIN_ONE_EDIT_WORD_LENGTH or not word.isalpha():
+            return None
         result = process.extractOne(
             word,
             self._name_words_by_initial[word[0]],
             scorer=OSA.distance,
             score_cutoff=2 if len(word) >= MIN_TWO_EDIT_WORD_LENGTH else 1,
         )
-        return (result[0],) if result else ()
+        return result[0] if result else None

@@ -20,7 +20,7 @@ MAKE_WORDS = frozenset(GROUP_BY_MAKE)
 
 BRAND_WORDS = parse_words("hotwheels hw redline rlc sth th")
 
-STORE_WORDS = parse_words("dollar gamestop kmart kroger target walgreens walmart")
+STORE_WORDS = parse_words("dollar gamestop kmart kroger target toysrus walgreens walmart")
 
 # Words that sellers add to, or omit from, the name of a series.
 SERIES_STOP_WORDS = parse_words("""
@@ -55,8 +55,8 @@ MINOR_WORDS = GENERIC_WORDS | MAKE_WORDS
 # These distinguish one casting from another, but are no second car beside a casting name.
 DESCRIPTIVE_WORDS = parse_words("""
     1 4x4 ambulance bug buggy bus concept convertible dragster fastback fire formula funny gasser
-    hemi lowrider motorcycle nismo panel police rally rescue roadster stingray taxi tuner turbo van
-    wagon
+    hemi lowrider motorcycle nismo panel police rally rescue roadster stingray taxi tow tuner turbo
+    van wagon
 """)
 
 # A color before one of these words is not the color of the body.

@@ -13,20 +13,24 @@ _SYMBOL_REPLACEMENTS = [
     (re.compile(r"[©®\u2100-\u2bff\U0001f000-\U0001faff]"), " "),
     (re.compile(r"trea[$s]+ure[- ]?hunt\$|\$(?:uper\b|th\b|t[- ]?hunt)|\bt-?h(?:unt)?\$"), " sth "),
     (re.compile(r"trea\$s?ure"), "treasure"),
+    # The usual scale, other scales, then fractions such as "03/15" and "3 of 15".
     (re.compile(r"\b1 ?[:/;.-] ?64(?:th)?\b"), " "),
     (re.compile(r"\b1 ?: ?(\d\d)\b|\b1/(\d\d) scale"), r" scale\1\2 "),
     (re.compile(r"(?<![\d/])0*(\d{1,3})(?: ?/ ?| of )0*(\d{1,3})(?![\d/])"), r" \1of\2 "),
     (re.compile(r"×"), "x"),
+    # "Treasure Hunt?" is a doubt, whereas "??" is usually a corrupted emoji.
     (re.compile(r"\?(?<=hunt\?|\Wsth\?)(?!\?)"), " maybe "),
     (re.compile(r"2 ?\+ ?2"), "2plus2"),
     (re.compile(r"&amp;|[&+]"), " and "),
     (re.compile(r"\bw/o\b"), " without "),
     (re.compile(r"\bw/"), " with "),
 ]
+# Also matches "T-Hunt" and misspellings such as "tresure hunt".
+_TREASURE_HUNT = r"t(?:r[a-z]{3,6}e)? ?hunts?"
 _PATTERN_BY_CANONICAL_WORD = {
     "hotwheels": r"hot ?whee?ls?",
-    "sth": r"super ?(?:secret )?(?:t(?:r[a-z]{3,6}e)? ?hunts?|th)|sth treasure hunts?|s t h",
-    "th": r"t(?:r[a-z]{3,6}e)? ?hunts?",
+    "sth": rf"(?:secret )?super ?(?:secret )?(?:{_TREASURE_HUNT}|th)|sth {_TREASURE_HUNT}|s t h",
+    "th": _TREASURE_HUNT,
     "rare": r"super (?:rare|nice|clean|cool|sharp|htf|hard)",
     "supercar": r"super ?cars?",
     "rlc": r"red ?line club|hwc(?: com)?",
@@ -43,6 +47,7 @@ _PATTERN_BY_CANONICAL_WORD = {
     "mercedes": r"mercedes benz",
     "belair": r"bel aire?",
     "sweetsixteen": r"sweet (?:16|sixteen)",
+    "toysrus": r"toys ?r ?us",
     "gtr": r"gt r",
     "pickup": r"pick up",
     "first": r"1st",
