@@ -18,7 +18,10 @@ def test_count_marks_a_lot(get_rejection_reason, suffix):
     assert get_rejection_reason(suffix) == "lot"
 
 
-@pytest.mark.parametrize("suffix", ["'67 Camaro", "and Honda", "& F40", "JJM16 JJJ14", "/ regular"])
+@pytest.mark.parametrize(
+    "suffix",
+    ["'67 Camaro", "and Honda", "43/250, Camaro", "& F40", "JJM16 JJJ14", "#43 #63", "/ regular"],
+)
 def test_second_car_marks_a_lot(get_rejection_reason, suffix):
     assert get_rejection_reason(suffix) == "lot"
 

@@ -30,6 +30,7 @@ AMBIGUOUS_CASES = {
     "two recolors fit": "2023 Volvo P1800 Gasser 1/250",
     "model year is no release year": "2020 Ram 1500 Rebel red",
     "other model year": "1995 '69 Camaro Treasure Hunt",
+    "redline by its color alone": "Custom Camaro olive",
     "other year": "2021 '82 Toyota Supra silver",
     "adjacent year without confirmation": "2025 '82 Toyota Supra silver",
     "other color": "2026 '82 Toyota Supra green",
@@ -77,6 +78,18 @@ def test_exact_shade_decides_within_a_color_family(classifier):
     assert result.release.color == "Spectraflame olive"
 
 
+def test_color_of_a_part_of_the_release_is_not_its_body_color():
+    releases = [
+        build_release(id="red body", color="Maroon"),
+        build_release(id="red roof", color="Blue with red roof", color_family="blue"),
+    ]
+    classifier = TitleClassifier(build_catalog([build_casting()], releases))
+
+    result = classifier.classify_title("Hot Wheels '82 Toyota Supra red", "New")
+
+    assert result.release.id == "red body"
+
+
 def test_alias_names_its_casting():
     catalog = build_catalog([build_casting(aliases=["Celica XX"])], [build_release()])
 
@@ -94,6 +107,17 @@ def test_longer_name_excludes_the_name_that_it_contains():
     classifier = TitleClassifier(build_catalog(castings, releases))
 
     assert classifier.classify_title("Hot Wheels 2020 Porsche 911 Rallye", "New").release is None
+
+
+def test_search_keyword_that_completes_another_name_is_no_second_car():
+    names = ("'94 Audi Avant RS2", "Audi Quattro")
+    castings = [build_casting(id=name, name=name) for name in names]
+    releases = [build_release(id=name, casting_id=name) for name in names]
+    classifier = TitleClassifier(build_catalog(castings, releases))
+
+    result = classifier.classify_title("Hot Wheels '94 Audi Avant RS2 red Quattro", "New")
+
+    assert result.release.id == "'94 Audi Avant RS2"
 
 
 def test_retired_release_is_not_a_candidate():

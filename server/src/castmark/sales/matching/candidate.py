@@ -8,6 +8,7 @@ from castmark.catalog.types import CHASE_KIND_BY_LINE, ChaseKind
 from castmark.sales.matching.colors import Color, parse_color
 from castmark.sales.matching.series import Series, parse_series
 
+LAST_REDLINE_YEAR = 1977
 # Premium and exclusive packs do not have the multipack line.
 PACK_WORDS = frozenset({"pack", "packs", "multipack", "set", "bundle", "teamtransport"})
 
@@ -26,6 +27,9 @@ class Candidate(NamedTuple):
     # The rare car of a premium series, usually numbered 0/5.
     is_premium_chase: bool
     is_pack_car: bool
+    is_redline: bool
+    # A club, convention or promotional car, as opposed to a store's recolor of a mainline.
+    is_collector_car: bool
 
 
 def build_candidate(release: Release) -> Candidate:
@@ -44,4 +48,6 @@ def build_candidate(release: Release) -> Candidate:
         is_premium_chase=release.line == "premium" and is_numbered_zero,
         is_pack_car=release.line == "multipack"
         or not PACK_WORDS.isdisjoint(series.words | series.phrases),
+        is_redline=release.year <= LAST_REDLINE_YEAR,
+        is_collector_car=release.line == "exclusive" and not collector_number,
     )

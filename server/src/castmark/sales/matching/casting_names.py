@@ -17,6 +17,7 @@ DISTINCTIVE_WORD_SCALE = 100
 MINOR_WORD_SCALE = 25
 
 _QUALIFIER_PATTERN = re.compile(r"\(.*?\)")
+_CHASSIS_CODE_PATTERN = re.compile(r"[a-z]{1,4}\d+[a-z]?|9\d\d")
 _MODEL_YEAR_PATTERN = re.compile(rf"(?:['’‘]|^)(\d\d)\b(?!/)|^({YEAR_PATTERN.pattern})\b")
 
 
@@ -54,7 +55,8 @@ def build_casting_names(castings: Sequence[Casting]) -> list[CastingName]:
     name_counts = Counter(word for name in names for word in name.weight_by_word)
     for name in names:
         for word in name.weight_by_word:
-            scale = DISTINCTIVE_WORD_SCALE if word in name.distinctive_words else MINOR_WORD_SCALE
+            is_minor = len(word) == 1 or word not in name.distinctive_words
+            scale = MINOR_WORD_SCALE if is_minor else DISTINCTIVE_WORD_SCALE
             name.weight_by_word[word] = round(scale * math.log1p(len(names) / name_counts[word]))
     return names
 
@@ -68,7 +70,7 @@ def _parse_name(casting: Casting, text: str) -> CastingName:
         for word in split_words(qualifier)
         if word not in GENERIC_WORDS and not YEAR_PATTERN.fullmatch(word)
     ]
-    code_words = [word for word in qualifier_words if not word.isalpha()]
+    code_words = list(filter(_CHASSIS_CODE_PATTERN.fullmatch, qualifier_words))
     model_year_word = _find_model_year_word(main_text, main_words)
     words = main_words + qualifier_words
     return CastingName(

@@ -5,7 +5,6 @@ A check returns the title words that the attribute explains, or None if the titl
 
 from collections.abc import Callable, Set
 
-from castmark.catalog.colors import FAMILY_BY_SHADE_WORD
 from castmark.sales.matching.candidate import Candidate
 from castmark.sales.matching.claims import Claims
 from castmark.sales.matching.exclusions import mentions_pack
@@ -23,7 +22,6 @@ MIN_COLLECTOR_NUMBER_TOTAL = 100
 MAX_SERIES_LENGTH = 20
 # A higher number is a toy number or the serial number of a limited edition.
 MAX_COLLECTOR_NUMBER = 1200
-LAST_REDLINE_YEAR = 1977
 
 PRODUCT_LINE_WORDS = frozenset(
     {"id", "mainline", "premium", "realriders", "redline", "rlc", "spectraflame"}
@@ -64,7 +62,9 @@ def check_year(claims: Claims, candidate: Candidate) -> Evidence:
     if not claims.release_years:
         return NO_WORDS
     if year - 1 in claims.release_years and (
-        claims.title.chase_claim or candidate.series.phrases & claims.words_by_series_phrase.keys()
+        claims.title.chase_claim
+        or candidate.is_redline
+        or candidate.series.phrases & claims.words_by_series_phrase.keys()
     ):
         return NO_WORDS
     is_adjacent = not claims.release_years.isdisjoint((year - 1, year + 1))
@@ -119,7 +119,7 @@ def check_color(claims: Claims, candidate: Candidate) -> Evidence:
     if other_words and not is_trim and not is_identified:
         return None
     # "Olive" fits every green release, and an olive one better.
-    shades = FAMILY_BY_SHADE_WORD.keys() & (matching_words & candidate.color.words)
+    shades = matching_words & candidate.color.shade_words
     finish_words = claims.words & candidate.color.words & FINISH_WORDS
     return matching_words | finish_words | {f"{word}:shade" for word in shades}
 
@@ -146,10 +146,7 @@ def check_product_line(claims: Claims, candidate: Candidate) -> Evidence:
     """Check the words that imply a product line, such as "premium" and "RLC"."""
     release, series = candidate.release, candidate.series
     words = (claims.words & PRODUCT_LINE_WORDS) - series.words
-    if not words:
-        return NO_WORDS
-    is_redline = release.year <= LAST_REDLINE_YEAR
-    is_collector_car = release.line == "exclusive" and candidate.collector_number is None
+    is_redline, is_collector_car = candidate.is_redline, candidate.is_collector_car
     is_premium = release.line == "premium" or candidate.has_rubber_tires or is_collector_car
     is_valid_by_word = {
         "mainline": release.line == "mainline" or candidate.collector_number is not None,

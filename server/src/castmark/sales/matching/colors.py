@@ -35,6 +35,8 @@ class Color(NamedTuple):
     # The color words that name this color or its family.
     matching_words: frozenset[str]
     similar_words: frozenset[str]
+    # The members of `words` that are more specific than a family, such as "olive".
+    shade_words: frozenset[str]
 
 
 def find_body_colors(word_pairs: Iterable[tuple[str, str]]) -> set[str]:
@@ -48,13 +50,15 @@ def find_body_colors(word_pairs: Iterable[tuple[str, str]]) -> set[str]:
 
 @lru_cache(maxsize=8192)
 def parse_color(text: str, family: ColorFamily) -> Color:
-    words = frozenset(normalize_name(text).split())
+    """Parse the body color of a release, which for "Blue with black roof" is only blue."""
+    words = frozenset(normalize_name(text).partition(" with ")[0].split())
     families = frozenset({family, *filter(None, map(FAMILY_BY_COLOR_WORD.get, words))})
     return Color(
         family=family,
         words=words,
         matching_words=words | _get_family_words(families),
         similar_words=_get_family_words(_SIMILAR_FAMILIES.get(family, frozenset())),
+        shade_words=frozenset(word for word in words if _FAMILY_BY_WORD.get(word, word) != word),
     )
 
 

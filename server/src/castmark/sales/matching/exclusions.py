@@ -54,7 +54,7 @@ _LOT_PATTERN = _compile_phrases(
     r"zamacs|supers|sths|variations|variants|versions|colors|colours|recolors|colorways",
     r"x ?\d\d?(?<![x ]1)|(?:[2-9]|[1-9]\d) ?x(?! \d )|hotwheels [2-9](?! fast| spoke| pack| car)",
     rf"(?:qty|quantity|all|plus|(?:case|box|pack|group|collection) of) ?{_COUNT}",
-    rf"{_COUNT} ?(?:different|total|count|ct|pcs?|pieces?|of them|for 1|(?:\w+ )?(?:cars|trucks))",
+    rf"{_COUNT} ?(?:different|total|count|ct|pcs?|pieces?|of them|for 1|(?:[a-z_]+ )?cars)",
     r"(?:sealed|full|master|unopened) case(?! [a-q] )|two(?! tone| door)|three",
     r"(?:and|plus|with) (?:the |a |its |\d )?(?:mainline|regular|reg|basic|bonus|extras?|more)",
     r"(?:mainline|regular|reg) (?:and|plus) super|(?:and|plus|with) (?:the |a |\d )?s?th",
@@ -63,7 +63,7 @@ _LOT_PATTERN = _compile_phrases(
 )
 # "(2)", "1-5" and "12 Hot Wheels".
 _COUNT_PATTERN = re.compile(
-    r"[(\[] ?(?:[2-9]|1\d) ?[)\]]|(?<![\w-])1-(?:[2-9]|1\d)\b(?! ?days?)"
+    r"[(\[*] ?(?:[2-9]|1\d) ?[)\]*]|(?<![\w-])1-(?:[2-9]|1\d)\b(?! ?days?)"
     r"|^\W*(?<![#'’‘])(?:[2-9]|1\d)[ -]+(?:\d{4} )?hot ?wheels",
     re.IGNORECASE,
 )

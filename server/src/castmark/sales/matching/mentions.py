@@ -104,17 +104,20 @@ def _rank_matches(
     best_match = next(specific_matches, None)
     if best_match is None:
         return matches
-    # "'55 Chevy Gasser" has all of "'55 Chevy", but an adjacent word makes it a longer name.
+    best_match = _find_longer_match(best_match, matches, title, series_words) or best_match
+    return [best_match, *(match for match in matches if match is not best_match)]
+
+
+def _find_longer_match(
+    best_match: NameMatch, matches: list[NameMatch], title: Title, series_words: set[str]
+) -> NameMatch | None:
+    """Find the name that "custom" or the next word extends: "'55 Chevy" to "'55 Chevy Gasser"."""
     best_words = best_match.title_words
     next_words = {next_word for word, next_word in title.word_pairs if word in best_words}
-    extra_words = (
-        (next_words - series_words - MINOR_WORDS - set(title.year_words)) | {"custom"}
-    ) - best_words
+    next_words.difference_update(series_words, title.year_words)
+    extra_words = ((next_words - MINOR_WORDS) | {"custom"}) - best_words
     model_words = best_words.difference(title.year_words) - MAKE_WORDS
-    longer_matches = (
-        match
-        for match in matches
-        if extra_words & match.title_words and model_words <= match.title_words
-    )
-    best_match = next(longer_matches, best_match)
-    return [best_match, *(match for match in matches if match is not best_match)]
+    for match in matches:
+        if extra_words & match.title_words and model_words <= match.title_words:
+            return match
+    return None

@@ -1,7 +1,7 @@
 """Finds the castings whose name or alias a title contains, completely or in part."""
 
 from collections import defaultdict
-from collections.abc import Mapping, Sequence, Set
+from collections.abc import Iterable, Mapping, Sequence, Set
 from itertools import chain
 from operator import attrgetter
 from typing import NamedTuple
@@ -40,12 +40,13 @@ class CastingNameIndex:
         """Return the best match of each casting that reaches MIN_COVERAGE, best first."""
         variants = self._spelling_index.find_variants(title)
         keys = sorted(self._names_by_key.keys() & title.compounds.union(variants))
-        names = list(dict.fromkeys(chain.from_iterable(self._names_by_key[key] for key in keys)))
+        indexed_names = dict.fromkeys(chain.from_iterable(self._names_by_key[key] for key in keys))
+        names = _remove_other_model_years(indexed_names, title)
         names = _remove_subsumed_names(names, title.word_set.union(variants), series_words)
         matches = [_match_name(name, title, variants, MIN_COVERAGE) for name in names]
         match_by_casting_id: dict[str, NameMatch] = {}
         for match in sorted(filter(None, matches), key=attrgetter("score"), reverse=True):
-            if match.name.casting_id not in match_by_casting_id and _is_plausible(match, title):
+            if match.name.casting_id not in match_by_casting_id and _is_plausible(match):
                 match_by_casting_id[match.name.casting_id] = match
         return list(match_by_casting_id.values())
 
@@ -67,13 +68,29 @@ def _select_index_keys(name: CastingName) -> Set[str]:
     return name.distinctive_words.difference(light_words) or name.pair_compounds
 
 
+def _remove_other_model_years(names: Iterable[CastingName], title: Title) -> list[CastingName]:
+    """Remove "'69 Camaro" from the names for a title that has only "'67 Camaro"."""
+    short_years = _get_short_years(title.word_set)
+    return [
+        name
+        for name in names
+        if name.model_year_word is None
+        or name.model_year_word[-2:] in short_years
+        or name.words.isdisjoint(title.words_after_short_year)
+    ]
+
+
+def _get_short_years(words: set[str]) -> set[str]:
+    return {word[-2:] for word in words if word.isdigit()}
+
+
 def _remove_subsumed_names(
     names: list[CastingName], words: set[str], series_words: Set[str]
 ) -> list[CastingName]:
     """Skip the scoring of every other Mustang if `words` has all of "Ford Mustang GTD"."""
     complete_names = [name.distinctive_words & words for name in names if name.main_words <= words]
     longest_name = max(complete_names, key=len, default=frozenset[str]()) - series_words
-    short_years = {word[-2:] for word in words if word.isdigit()}
+    short_years = _get_short_years(words)
     return [
         name
         for name in names
@@ -94,7 +111,8 @@ def _match_name(
         name_words.add(name.model_year_word)
         title_words.add(year_word)
     missing_words = name.main_words - name_words
-    weight, missing_weight = name.sum_weights(name_words), name.sum_weights(missing_words)
+    weight = name.sum_weights(name_words)
+    missing_weight = name.sum_weights(missing_words) if missing_words else 0
     if weight < min_coverage * (weight + missing_weight):
         return None
     bonus = ADJACENCY_BONUS * len(name.pair_compounds & title.compounds)
@@ -116,12 +134,8 @@ def _find_model_year(model_year_word: str, name: CastingName, title: Title) -> s
     return None
 
 
-def _is_plausible(match: NameMatch, title: Title) -> bool:
-    """Reject a partial match with another model year, or with only words like "355" and "RS"."""
+def _is_plausible(match: NameMatch) -> bool:
+    """Reject a partial match that has only words like "355" and "RS"."""
     if not match.missing_words:
         return True
-    if match.name.model_year_word in match.missing_words and (
-        match.title_words & title.words_after_short_year
-    ):
-        return False
     return any(len(word) > 2 and not word.isdigit() for word in match.title_words - GENERIC_WORDS)

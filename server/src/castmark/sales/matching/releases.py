@@ -11,6 +11,8 @@ from castmark.sales.matching.mentions import Mentions
 from castmark.sales.matching.name_index import NameMatch
 from castmark.sales.matching.vocabulary import MAKE_WORDS, MINOR_WORDS
 
+RARE_CAR_WORDS = frozenset({"exclusive", "redline", "rlc", "vintage"})
+
 
 class _Fit(NamedTuple):
     """A release that the title does not contradict."""
@@ -90,8 +92,12 @@ def _collect_evidence(checks: list[Check], claims: Claims, candidate: Candidate)
 
 
 def _has_enough_evidence(fit: _Fit) -> bool:
-    """Require more evidence the less of the casting name the title has."""
+    """Require more evidence for a rare car, and the less of the casting name the title has."""
     title, match = fit.claims.title, fit.claims.name_match
+    is_rare = fit.candidate.is_redline or fit.candidate.is_collector_car
+    non_color_evidence = (fit.evidence & title.word_set) - fit.candidate.color.matching_words
+    if is_rare and not non_color_evidence and RARE_CAR_WORDS.isdisjoint(title.word_set):
+        return False
     if not match.missing_words:
         return True
     missing_count = len(match.name.distinctive_words & match.missing_words)

@@ -4,50 +4,85 @@ import re
 
 from castmark.sales.matching.mentions import Mentions
 from castmark.sales.matching.name_index import NameMatch
-from castmark.sales.matching.vocabulary import DESCRIPTIVE_WORDS, GROUP_BY_MAKE
+from castmark.sales.matching.title import Title
+from castmark.sales.matching.vocabulary import DESCRIPTIVE_WORDS, GENERIC_WORDS, GROUP_BY_MAKE
+from castmark.sales.matching.words import split_words
 
 _MODEL_YEAR_PATTERN = re.compile(r"['’‘](\d\d) (?!hot ?wheels)", re.IGNORECASE)
+# "#145 #146" and "1/5, 2/5".
+_NUMBER_LIST_PATTERN = re.compile(r"#\d{2,3}[ ,&+]+#\d{2,3}\b(?!/)|\d/(\d+)[ ,&+]+\d+/\1\b")
+_LIST_SEPARATOR_PATTERN = re.compile(r",(?!\d{3}\b)| / ")
+_DIGIT_PATTERN = re.compile(r"\d")
 
 
 def has_second_car(mentions: Mentions) -> bool:
-    """Return whether the title has a second toy number, model year, make or casting name."""
+    """Return whether the title has a second number, model year, make or casting name."""
     if not mentions.name_matches:
         return False
     title = mentions.title
-    model_years = set(_MODEL_YEAR_PATTERN.findall(title.original_text))
-    if len(mentions.toy_number_words) > 1 or len(model_years) > 1:
-        return True
     best_match, *other_matches = mentions.name_matches
     other_words = title.word_set - best_match.title_words - mentions.likely_series_words
-    own_makes = best_match.name.make_groups
-    if len(own_makes.union(filter(None, map(GROUP_BY_MAKE.get, other_words)))) > (
-        len(own_makes) or 1
-    ):
-        return True
     model_words = other_words.difference(DESCRIPTIVE_WORDS, title.year_words)
-    return any(
-        _is_second_name(match, mentions)
-        for match in other_matches
-        if match.name.distinctive_words & model_words
+    return (
+        _has_second_number(mentions)
+        or _has_second_make(best_match, other_words)
+        or any(
+            _is_second_name(match, mentions)
+            for match in other_matches
+            if match.name.distinctive_words & model_words
+        )
     )
+
+
+def _has_second_number(mentions: Mentions) -> bool:
+    text = mentions.title.original_text
+    return (
+        len(mentions.toy_number_words) > 1
+        or len(set(_MODEL_YEAR_PATTERN.findall(text))) > 1
+        or _NUMBER_LIST_PATTERN.search(text) is not None
+    )
+
+
+def _has_second_make(best_match: NameMatch, other_words: set[str]) -> bool:
+    """Allow one make beside a name that has none, as in "Chevy '67 Camaro"."""
+    own_makes = best_match.name.make_groups
+    makes = own_makes.union(filter(None, map(GROUP_BY_MAKE.get, other_words)))
+    return len(makes) > max(len(own_makes), 1)
 
 
 def _is_second_name(match: NameMatch, mentions: Mentions) -> bool:
     """Distinguish another car from search keywords, such as "Quattro" after an Audi."""
     title, best_match = mentions.title, mentions.name_matches[0]
-    new_words = match.title_words - best_match.title_words
     if any(("and", word) in title.word_pairs for word in match.title_words):
+        return True
+    is_whole_model = match.missing_words.isdisjoint(match.name.distinctive_words)
+    if is_whole_model and _is_other_list_item(match, best_match, title):
         return True
     # A lot seldom has the collector number or the toy number of exactly one car.
     if len(title.fraction_by_word) == 1 or mentions.toy_number_words:
         return False
-    if match.missing_words:
-        has_other_make = not match.name.make_groups <= best_match.name.make_groups
-        is_whole_model = match.name.distinctive_words <= new_words
-        is_listed = "," in title.original_text
-        return is_whole_model and (
-            is_listed or (has_other_make and bool(best_match.name.make_groups))
-        )
-    has_model_code = not all(map(str.isalpha, new_words))
-    shared_words = match.title_words & best_match.title_words
-    return has_model_code or all(title.words.count(word) > 1 for word in shared_words)
+    own_makes = best_match.name.make_groups
+    has_other_make = own_makes and not match.name.make_groups <= own_makes
+    if has_other_make and match.name.distinctive_words <= title.word_set - best_match.title_words:
+        return True
+    return _is_separate_complete_name(match, best_match, title)
+
+
+def _is_other_list_item(match: NameMatch, best_match: NameMatch, title: Title) -> bool:
+    """Return whether a comma or a slash separates `match` from `best_match`."""
+    items = [set(split_words(text)) for text in _LIST_SEPARATOR_PATTERN.split(title.original_text)]
+    return any(match.title_words <= item and not best_match.title_words <= item for item in items)
+
+
+def _is_separate_complete_name(match: NameMatch, best_match: NameMatch, title: Title) -> bool:
+    """Require that the words it shares repeat, unless the codes are alike, as in "R32 R33"."""
+    if match.missing_words or len(match.title_words - GENERIC_WORDS) < 2:
+        return False
+    words, best_words = match.title_words, best_match.title_words
+    if _get_code_formats(words - best_words) & _get_code_formats(best_words - words):
+        return True
+    return all(title.words.count(word) > 1 for word in words & best_words)
+
+
+def _get_code_formats(words: set[str]) -> set[str]:
+    return {_DIGIT_PATTERN.sub("9", word) for word in words if not word.isalpha()}

@@ -48,6 +48,7 @@ _PATTERN_BY_CANONICAL_WORD = {
     "belair": r"bel aire?",
     "sweetsixteen": r"sweet (?:16|sixteen)",
     "toysrus": r"toys ?r ?us",
+    "oldsmobile": r"olds",
     "gtr": r"gt r",
     "pickup": r"pick up",
     "first": r"1st",
