@@ -47,6 +47,12 @@ export function buildExactKey(words: string[]): string {
   return `=${numbers.join('')}${otherWords.join('')}`;
 }
 
+/** Returns the keys of the texts that are exactly `name`: "deora ii" and "deora 2". */
+export function listExactKeys(name: string): string[] {
+  const words = splitWords(name);
+  return [buildExactKey(words), buildExactKey(words.map(getAlternativeWord))];
+}
+
 export function isFullYear(word: string): boolean {
   return FULL_YEAR_PATTERN.test(word);
 }

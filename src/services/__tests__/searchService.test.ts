@@ -22,6 +22,8 @@ function buildEntry(
 const ENTRIES = [
   buildEntry('HKG27', 'Volvo P1800 Gasser', 2023),
   buildEntry('P1800', 'Twin Mill II', 2009),
+  buildEntry('HKK10', 'Eroded Twin Mill II', 2023),
+  buildEntry('57126', 'Golden Arrow', 2003),
   buildEntry('1967', 'Fire Eater', 1982),
   buildEntry('13351', "'67 Camaro", 1995, { colorFamily: 'white' }),
   buildEntry('FJW46', "'67 Camaro Convertible", 2018),
@@ -97,7 +99,7 @@ describe('by name', () => {
     ['huracan', ['CFH19']],
     ['lambo', ['CFH19']],
     ['vw bus', ['DJF85']],
-    ['twin mill 2', ['P1800']],
+    ['twin mill 2', ['P1800', 'HKK10']],
     ['2023 supra', ['HKL08']],
     ['blue camaro', ['GHC10']],
   ])('%p finds %p without a correction', async (text, expected) => {
@@ -109,6 +111,10 @@ describe('by name', () => {
 
   test('lists equal matches newest first', async () => {
     expect(await findToyNumbers('camaro')).toEqual(['GHC10', 'FJW46', '13351']);
+  });
+
+  test('lists a matching name before a matching alias', async () => {
+    expect(await findToyNumbers('gold')).toEqual(['57126', 'HTF22', '13350']);
   });
 
   test('lists the color that a card name states first', async () => {

@@ -1,5 +1,4 @@
-import { buildExactKey, buildSearchTerms } from '../../domain/searchTerms';
-import { splitWords } from '../../domain/searchText';
+import { buildSearchTerms, listExactKeys } from '../../domain/searchTerms';
 import { listFirstLetterEdits } from '../../domain/spelling';
 import type { SqlExecutor } from '../types/database';
 import { upsertRows } from './bulkWrite';
@@ -89,6 +88,6 @@ export async function loadCandidateTerms(
 
 /** Surrounds each term with spaces, by which `instr` finds its start and its end. */
 function formatSearchKey(terms: string[], names: string[]): string {
-  const exactKeys = names.map(name => buildExactKey(splitWords(name)));
+  const exactKeys = new Set(names.flatMap(listExactKeys));
   return ` ${[...terms, ...exactKeys].join(' ')} `;
 }

@@ -18,8 +18,8 @@ const RANKS = {
   /** "Gold Passion" names the gold releases of the casting Purple Passion. */
   exactAliasAndColor: 3,
   exactAlias: 4,
-  aliasWords: 5,
-  namePrefixes: 6,
+  namePrefixes: 5,
+  aliasWords: 6,
   aliasPrefixes: 7,
   /** The year or the color of the release matches a word that its names lack. */
   yearOrColor: 8,
@@ -171,8 +171,8 @@ function buildCastingSelect(query: SearchQuery, bindValue: BindValue): string {
         WHEN ${matchTerms('name_terms', exactKeys)} THEN ${RANKS.exactName}
         WHEN ${matchTerms('name_terms', query.words)} THEN ${RANKS.nameWords}
         WHEN ${matchTerms('all_terms', exactKeys)} THEN ${RANKS.exactAlias}
-        WHEN ${matchTerms('all_terms', query.words)} THEN ${RANKS.aliasWords}
         WHEN ${matchPrefixes('name_terms', query.words)} THEN ${RANKS.namePrefixes}
+        WHEN ${matchTerms('all_terms', query.words)} THEN ${RANKS.aliasWords}
         WHEN ${matchPrefixes('all_terms', query.words)} THEN ${RANKS.aliasPrefixes}
         ELSE ${RANKS.yearOrColor}
       END AS rank
