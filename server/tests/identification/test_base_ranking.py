@@ -62,6 +62,11 @@ def test_stray_number_is_no_match(text):
     assert rank_texts(text) == []
 
 
+def test_one_word_of_an_unknown_name_is_no_match():
+    index = build_index([build_release()], [build_casting(name="Corvette")])
+    assert rank_base(index, build_lines("'98 CHEVROLET CORVETTE", "MATTEL")) == []
+
+
 def test_number_with_low_confidence_is_no_match():
     assert rank_texts("L9929", "MATTEL", confidence=0.6) == []
 

@@ -21,6 +21,7 @@ MIN_PHRASE_LENGTH = 3
 # A name within a longer line must be this long and this share of it. Prose contains short names.
 MIN_PARTIAL_PHRASE_LENGTH = 7
 MIN_PARTIAL_PHRASE_SHARE = 0.4
+MIN_SINGLE_WORD_SHARE = 0.7
 # Scores are in units of one correctly read character.
 EDIT_PENALTY = 1.2
 UNUSED_CHARACTER_PENALTY = 0.3
@@ -141,9 +142,10 @@ def list_phrases(lines: Sequence[TextLine]) -> Iterator[Phrase]:
 def _list_word_runs(line: TextLine) -> Iterator[Phrase]:
     words = _TRAILER_PATTERN.sub("", line.text).split()
     line_length = len(create_match_key(" ".join(words)))
-    min_partial_length = max(MIN_PARTIAL_PHRASE_LENGTH, MIN_PARTIAL_PHRASE_SHARE * line_length)
     for start, end in combinations(range(len(words) + 1), 2):
         key = create_match_key(" ".join(words[start:end]))
+        min_share = MIN_SINGLE_WORD_SHARE if end - start == 1 else MIN_PARTIAL_PHRASE_SHARE
+        min_partial_length = max(MIN_PARTIAL_PHRASE_LENGTH, min_share * line_length)
         if len(key) >= (MIN_PHRASE_LENGTH if len(key) == line_length else min_partial_length):
             yield Phrase(key, line_length - len(key), line.box)
 
