@@ -1,6 +1,7 @@
 import { useEffect, useImperativeHandle } from 'react';
 import { View } from 'react-native';
 
+import type { RecognizedLine } from '../../src/domain/recognizedText';
 import type {
   CaptureOptions,
   Photo,
@@ -20,6 +21,11 @@ export const TEST_PHOTO: Photo = {
     type: 'image/jpeg',
   },
 };
+
+/** Builds a line of `TEST_PHOTO` whose top edge is at `y`. */
+export function buildLine(text: string, y = 0): RecognizedLine {
+  return { text, frame: { x: 600, y, width: 200, height: 40 } };
+}
 
 /** A camera whose viewfinder has the test id "active-viewfinder" while it runs. */
 export function createTestCamera(scenario: Scenario) {

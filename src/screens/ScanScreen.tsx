@@ -61,7 +61,7 @@ export function ScanScreen({
     return (
       <TabScreen title="Scan" headerActions={<QuotaChip />}>
         <CameraUnavailable
-          rationale="Castmark needs the camera to read the toy number on a card or the base of a car. Photos are never kept."
+          rationale="Castmark needs the camera to read the toy number on a card or base. No photo is kept."
           onRetry={controller.restartCamera}
         />
       </TabScreen>

@@ -60,7 +60,7 @@ export function CameraUnavailable({
         <EmptyState
           icon={CameraOff}
           title="The camera isn't responding"
-          message="Close any other app that is using it, then try again."
+          message="Another app may be using the camera. Close that app and try again."
           bodyStyle="van"
           colorFamily="gray"
           actions={[{ label: 'Try again', onPress: onRetry }, searchAction]}

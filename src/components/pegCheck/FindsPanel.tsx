@@ -77,6 +77,9 @@ const styles = StyleSheet.create({
   panel: {
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
+    borderWidth: 1,
+    borderBottomWidth: 0,
+    borderColor: colors.border,
     backgroundColor: colors.surfaceSunken,
   },
   row: { flexDirection: 'row', alignItems: 'center' },

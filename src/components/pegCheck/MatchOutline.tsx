@@ -1,7 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { applyOpacity, colors, fonts, spacing } from '../../constants/theme';
+import {
+  applyOpacity,
+  colors,
+  fonts,
+  radii,
+  spacing,
+} from '../../constants/theme';
 import {
   expandRect,
   getCenter,
@@ -17,6 +23,9 @@ import { AppText } from '../common/AppText';
 import { CHASE_BADGES } from '../release/releaseBadges';
 
 const OUTLINE_MARGIN = 8;
+
+/** The height of a label plus the part of the view that the finds panel covers. */
+const LABEL_CLEARANCE = 40 + radii.sheet;
 
 interface MatchOutlineProps {
   match: PegMatch;
@@ -41,6 +50,9 @@ export function MatchOutline({
   const badge = CHASE_BADGES[release.chaseKind ?? 'TH'];
   const color = colors[badge.color];
   const { x, y, width, height } = expandRect(textRect, OUTLINE_MARGIN);
+  // A name is printed under the car, which its label should not cover.
+  const isLabelBelow =
+    !isSolid && y + height + LABEL_CLEARANCE <= viewSize.height;
   const labelWidth = labelRect?.width ?? 0;
   const labelLeft = Math.min(
     Math.max(spacing.xs, getCenter(textRect).x - labelWidth / 2),
@@ -63,11 +75,9 @@ export function MatchOutline({
         style={[
           styles.label,
           isSolid && { backgroundColor: color },
+          isLabelBelow ? { top: y + height } : { bottom: viewSize.height - y },
           // A transform, unlike `left`, does not change the measured width.
-          {
-            bottom: viewSize.height - y,
-            transform: [{ translateX: labelLeft }],
-          },
+          { transform: [{ translateX: labelLeft }] },
         ]}
       >
         <AppText variant="badge" color="textInverse" numberOfLines={1}>
@@ -95,7 +105,7 @@ const styles = StyleSheet.create({
     left: 0,
     alignItems: 'center',
     maxWidth: '50%',
-    marginBottom: 3,
+    marginVertical: 3,
     paddingHorizontal: spacing.sm,
     paddingVertical: 3,
     borderRadius: OUTLINE_MARGIN,

@@ -14,7 +14,7 @@ export function MissingLists(): ReactElement {
       <EmptyState
         icon={ListX}
         title="No chase list available"
-        message="Your catalog has no list for the cars in stores now."
+        message="Peg Check needs a recent Treasure Hunt list, and your catalog has none."
         bodyStyle="hotRod"
         colorFamily="gold"
         actions={[

@@ -59,13 +59,13 @@ export function PegIntroduction({
             icon={Square}
             iconColor="superTreasureHunt"
             title="Red: Super list"
-            description="The toy number is a Super's."
+            description="Confirm it by paint and tires."
           />
           <ListRow
             icon={Square}
             iconColor="treasureHunt"
             title="Gold: Treasure Hunt"
-            description="The toy number is on the list."
+            description="Its toy number is on the list."
           />
           <ListRow
             icon={SquareDashed}

@@ -18,7 +18,7 @@ import { InterruptionCard } from './InterruptionCard';
 import { PegViewfinder } from './PegViewfinder';
 
 export const CAMERA_RATIONALE =
-  'Peg Check needs the camera to read the cards on the pegs. The pictures never leave your phone.';
+  'Peg Check needs the camera to read the cards. Pictures never leave your phone.';
 
 interface RunningSessionProps {
   index: PegIndex;
@@ -74,7 +74,7 @@ export function RunningSession({
         {isPaused && (
           <InterruptionCard
             title="Paused"
-            message="The camera is off. Your finds are kept."
+            message="The camera is off for now."
             action={{
               label: 'Resume',
               icon: Play,
@@ -85,7 +85,7 @@ export function RunningSession({
         {hasFailed && (
           <InterruptionCard
             title="Couldn't read the pegs"
-            message="Text reading stopped on this phone. Your finds are kept."
+            message="Your finds so far are kept."
             action={{ label: 'Try again', onPress: restartSampler }}
           />
         )}

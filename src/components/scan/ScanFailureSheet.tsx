@@ -74,7 +74,7 @@ function describeFailure(
       return {
         title: 'Your catalog needs an update',
         message:
-          "The best match is newer than your catalog, and the update didn't finish. Scan again to retry it.",
+          "The best match isn't in your catalog yet, and it couldn't be downloaded. Scan again to retry.",
       };
   }
 }

@@ -1,4 +1,4 @@
-import FlipHorizontal from 'lucide-react-native/icons/flip-horizontal-2';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactElement } from 'react';
 
@@ -62,7 +62,7 @@ export function SuggestionSheet({
       )}
       {shouldTurnCardOver(mode, reasons) && (
         <Notice
-          icon={FlipHorizontal}
+          icon={RefreshCw}
           title="Turn the card over to be sure"
           message="Several releases fit this front. The toy number on the back names one."
         />

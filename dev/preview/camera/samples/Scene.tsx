@@ -19,7 +19,13 @@ interface SceneProps {
 export function Scene({ backdrop, children }: SceneProps): ReactElement {
   const { width, height } = SCENE_SIZE;
   return (
-    <svg {...SCENE_SIZE} viewBox={`0 0 ${width} ${height}`} fontFamily="Sample">
+    <svg
+      {...SCENE_SIZE}
+      viewBox={`0 0 ${width} ${height}`}
+      fontFamily="Sample"
+      wordSpacing={3}
+      textRendering="geometricPrecision"
+    >
       <style>{`@font-face { font-family: Sample; src: url(${fontDataUrl}) }`}</style>
       <defs>
         <radialGradient id="table" r={0.7}>
