@@ -1,5 +1,7 @@
 """The `castmark sales` commands."""
 
+import os
+import sys
 from collections.abc import Iterator
 from contextlib import contextmanager, nullcontext
 from pathlib import Path
@@ -14,6 +16,10 @@ from castmark.errors import OperatorError
 from castmark.sales.dates import get_utc_date
 from castmark.sales.importing.importer import import_sales
 from castmark.sales.importing.report import ReportWriter
+
+MAX_PROCESS_COUNT = 4
+# Forking is unsafe on macOS and unavailable on Windows.
+PROCESS_COUNT = min(os.cpu_count() or 1, MAX_PROCESS_COUNT) if sys.platform == "linux" else 1
 
 sales_cli = typer.Typer(no_args_is_help=True, help="Import completed sales.")
 
@@ -40,7 +46,13 @@ def import_sales_file(
         Progress(console=Console(stderr=True)) as progress,
     ):
         summary = import_sales(
-            session, file, get_utc_date(), is_dry_run=is_dry_run, report=report, progress=progress
+            session,
+            file,
+            get_utc_date(),
+            is_dry_run=is_dry_run,
+            process_count=PROCESS_COUNT,
+            report=report,
+            progress=progress,
         )
     typer.echo(summary.format_text())
     if summary.row_counts.keys() == {"invalid_row"}:

@@ -12,6 +12,7 @@ from sqlalchemy.orm import Session
 
 from castmark.catalog.repository import load_delta
 from castmark.errors import OperatorError
+from castmark.sales.importing.classification import ClassifiedRow, classify_rows
 from castmark.sales.importing.csv_rows import ENCODING, read_csv_rows
 from castmark.sales.importing.listings import InvalidRow, Listing, ListingParser
 from castmark.sales.importing.report import ReportWriter
@@ -51,6 +52,7 @@ def import_sales(
     today: date,
     *,
     is_dry_run: bool = False,
+    process_count: int = 1,
     report: ReportWriter | None = None,
     progress: rich.progress.Progress | None = None,
 ) -> ImportSummary:
@@ -61,7 +63,7 @@ def import_sales(
     progress = progress or rich.progress.Progress(disable=True)
     with progress.open(path, "rt", encoding=ENCODING, newline="", description="Matching") as file:
         rows = map(parser.parse_row, read_csv_rows(file))
-        records = _classify_rows(rows, classifier, summary, report)
+        records = _iterate_records(classify_rows(rows, classifier, process_count), summary, report)
         if is_dry_run:
             deque(records, maxlen=0)
         else:
@@ -76,32 +78,18 @@ def _load_classifier(session: Session) -> TitleClassifier:
     return TitleClassifier(catalog)
 
 
-def _classify_rows(
-    rows: Iterable[Listing | InvalidRow],
-    classifier: TitleClassifier,
-    summary: ImportSummary,
-    report: ReportWriter | None,
+def _iterate_records(
+    rows: Iterable[ClassifiedRow], summary: ImportSummary, report: ReportWriter | None
 ) -> Iterator[SaleRecord]:
     """Yield a record for each valid row, and add every row to `summary` and `report`."""
-    for row in rows:
-        if isinstance(row, InvalidRow):
-            logger.warning("Skipped line %d: %s.", row.line_number, row.cause)
-            classification = Classification(None, None, "invalid_row")
-        else:
-            classification = _classify_listing(row, classifier)
-            yield _build_record(row, classification)
+    for row, classification in rows:
         summary.row_counts[classification.rejection_reason] += 1
         if report:
             report.write_row(row.id, row.title, classification)
-
-
-def _classify_listing(listing: Listing, classifier: TitleClassifier) -> Classification:
-    if listing.quantity > 1:
-        return Classification(None, None, "lot")
-    classification = classifier.classify_title(listing.title, listing.marketplace_condition)
-    if listing.is_best_offer and classification.rejection_reason is None:
-        return classification._replace(rejection_reason="best_offer")
-    return classification
+        if isinstance(row, InvalidRow):
+            logger.warning("Skipped line %d: %s.", row.line_number, row.cause)
+        else:
+            yield _build_record(row, classification)
 
 
 def _build_record(listing: Listing, classification: Classification) -> SaleRecord:
