@@ -70,7 +70,7 @@ test('acceptance 9: the CSV file of three items has a header and three rows', as
     '\uFEFF"toy_number","casting","year","color","condition","quantity","paid_each","currency","added_at"',
     `"HKL08","'82 Toyota Supra","2023","Spectraflame red","carded","2","3.50","USD","DATE"`,
     `"HKG87","'82 Toyota Supra","2023","Red","loose","1","1284.50","USD","DATE"`,
-    `"JJK28","'82 Toyota Supra","2026","White","carded","1","","USD","DATE"`,
+    `"JJK28","'82 Toyota Supra","2026","Metalflake silver","carded","1","","USD","DATE"`,
   ]);
 });
 

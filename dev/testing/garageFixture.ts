@@ -43,7 +43,7 @@ export async function createGarageServices(
 
 /** Loads the first page of items, oldest first. */
 export async function loadStoredItems(database: Database) {
-  const entries = await loadGaragePage(
+  const { entries } = await loadGaragePage(
     database,
     { filterText: '', sort: 'oldest' },
     0,

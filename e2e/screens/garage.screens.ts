@@ -100,7 +100,7 @@ test('list', async ({ page }) => {
 
 test('value header', async ({ page }) => {
   await addItems(page, {
-    DHT14: { quantity: '24', paidEach: '45' },
+    DHT14: { quantity: '24', paidEach: '1.19' },
     JJK28: { condition: 'Loose', quantity: '2', paidEach: '2' },
     HKG27: { quantity: '3', paidEach: '3.50' },
     HKL08: { paidEach: '1.25' },

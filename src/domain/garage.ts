@@ -34,6 +34,13 @@ export interface GarageEntry {
   worth: Amount | null;
 }
 
+export interface GaragePage {
+  entries: GarageEntry[];
+  /** The sum of the quantities that match the filter, on all pages. */
+  matchingCarCount: number;
+  totalCarCount: number;
+}
+
 export type GarageSort =
   'newest' | 'oldest' | 'name' | 'year' | 'paid' | 'worth';
 

@@ -16,10 +16,10 @@ import { LockedValueCard } from '../components/garage/LockedValueCard';
 import { SortBar } from '../components/garage/SortBar';
 import { ValueCard } from '../components/garage/ValueCard';
 import { spacing } from '../constants/theme';
-import { listSorts, type GarageSort } from '../domain/garage';
+import { listSorts, type GaragePage, type GarageSort } from '../domain/garage';
 import { formatCount } from '../domain/text';
 import { useIsPro } from '../hooks/useEntitlement';
-import { useGarageList, type GarageResults } from '../hooks/useGarageList';
+import { useGarageList } from '../hooks/useGarageList';
 
 const DEFAULT_SORT = 'newest';
 
@@ -39,7 +39,7 @@ export function GarageScreen(): ReactElement {
     }
   }
 
-  function renderListHeader(results: GarageResults): ReactElement {
+  function renderListHeader(results: GaragePage): ReactElement {
     const isFiltered = filterText.trim() !== '';
     const total = formatCount(results.totalCarCount, 'car');
     const matching = results.matchingCarCount.toLocaleString('en-US');

@@ -64,8 +64,8 @@ export function Toast({
 const styles = StyleSheet.create({
   toast: {
     position: 'absolute',
-    left: spacing.md,
-    right: spacing.md,
+    left: spacing.screen,
+    right: spacing.screen,
     flexDirection: 'row',
     alignItems: 'center',
     minHeight: sizes.button,

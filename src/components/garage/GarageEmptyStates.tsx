@@ -5,7 +5,7 @@ import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Warehouse from 'lucide-react-native/icons/warehouse';
 import type { ReactElement } from 'react';
-import { KeyboardAvoidingView, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '../common/EmptyState';
 import { ScrollContent } from '../common/ScrollContent';
@@ -14,23 +14,25 @@ export function EmptyGarage(): ReactElement {
   const navigation = useNavigation();
   return (
     <ScrollContent>
-      <EmptyState
-        icon={Warehouse}
-        title="No cars yet – scan or search to add one."
-        message="Your garage is free for good and stays on your phone."
-        actions={[
-          {
-            label: 'Scan a car',
-            icon: ScanLine,
-            onPress: () => navigation.navigate('Tabs', { screen: 'Scan' }),
-          },
-          {
-            label: 'Search for a car',
-            icon: Search,
-            onPress: () => navigation.navigate('Tabs', { screen: 'Search' }),
-          },
-        ]}
-      />
+      <View style={styles.narrowColumn}>
+        <EmptyState
+          icon={Warehouse}
+          title="No cars yet – scan or search to add one."
+          message="Your garage is free for good and stays on your phone."
+          actions={[
+            {
+              label: 'Scan a car',
+              icon: ScanLine,
+              onPress: () => navigation.navigate('Tabs', { screen: 'Scan' }),
+            },
+            {
+              label: 'Search for a car',
+              icon: Search,
+              onPress: () => navigation.navigate('Tabs', { screen: 'Search' }),
+            },
+          ]}
+        />
+      </View>
     </ScrollContent>
   );
 }
@@ -76,4 +78,10 @@ export function GarageReadError({
 
 const styles = StyleSheet.create({
   body: { flex: 1 },
+  narrowColumn: {
+    flexGrow: 1,
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: 300,
+  },
 });

@@ -10,6 +10,7 @@ import type { Release } from '../../domain/catalog';
 import { useFieldScrolling } from '../../hooks/useFieldScrolling';
 import { useGarageForm } from '../../hooks/useGarageForm';
 import type { GarageDraft } from '../../hooks/useGarageItem';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { PAINTS } from '../artwork/paints';
 import { ActionBar } from '../common/ActionBar';
 import { AppText } from '../common/AppText';
@@ -101,6 +102,7 @@ export function GarageItemForm(draft: GarageDraft): ReactElement {
 /** Opens the Verdict above the form, without using an identification. */
 function VerdictLink({ release }: { release: Release }): ReactElement {
   const navigation = useNavigation();
+  const isCompact = useIsCompact();
   return (
     <ReleaseRow
       release={release}
@@ -111,9 +113,11 @@ function VerdictLink({ release }: { release: Release }): ReactElement {
       }}
       trailing={
         <View style={styles.link}>
-          <AppText variant="captionStrong" color="accent">
-            Prices
-          </AppText>
+          {!isCompact && (
+            <AppText variant="captionStrong" color="accent">
+              Prices
+            </AppText>
+          )}
           <ChevronRight size={16} color={colors.accent} />
         </View>
       }

@@ -34,10 +34,6 @@ export function GarageRow(props: GarageRowProps): ReactElement {
     swipeableRef.current?.reset();
   }, [item.id]);
 
-  function closeSwipe(): void {
-    swipeableRef.current?.close();
-  }
-
   function openVerdict(): void {
     Keyboard.dismiss();
     navigation.navigate('Verdict', { releaseId: release.id });
@@ -54,7 +50,7 @@ export function GarageRow(props: GarageRowProps): ReactElement {
   function deleteEntry(): void {
     // The keyboard would cover the toast that offers Undo.
     Keyboard.dismiss();
-    closeSwipe();
+    swipeableRef.current?.close();
     deleteItemWithRetry(item, release);
   }
 
@@ -65,7 +61,7 @@ export function GarageRow(props: GarageRowProps): ReactElement {
         aria-hidden={!isSwiped}
         tabIndex={isSwiped ? 0 : -1}
         onPress={deleteEntry}
-        style={styles.deleteButton}
+        style={[styles.deleteButton, !isSwiped && styles.hidden]}
       >
         <Trash size={sizes.icon} color={colors.textInverse} />
         <AppText variant="captionStrong" color="textInverse">
@@ -92,14 +88,14 @@ export function GarageRow(props: GarageRowProps): ReactElement {
             deleteEntry();
           }
         }}
-        onPress={isSwiped ? closeSwipe : openVerdict}
+        onPress={isSwiped ? undefined : openVerdict}
         style={[cardStyles.card, styles.row]}
       >
         <GarageRowContent {...props} />
       </Touchable>
       <Touchable
         label={`Edit ${release.castingName}`}
-        onPress={isSwiped ? closeSwipe : openForm}
+        onPress={isSwiped ? undefined : openForm}
         style={styles.editButton}
       >
         <View style={styles.editIcon}>
@@ -144,4 +140,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     backgroundColor: colors.negative,
   },
+  hidden: { opacity: 0 },
 });

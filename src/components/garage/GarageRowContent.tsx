@@ -117,8 +117,8 @@ function listBadges({ item, release }: GarageEntry): BadgeProps[] {
 }
 
 const styles = StyleSheet.create({
-  image: { width: 104 },
-  compactImage: { width: 72 },
+  image: { width: 104, height: 84 },
+  compactImage: { width: 72, height: 60 },
   text: { flex: 1 },
   heading: { flexDirection: 'row', gap: spacing.sm },
   worth: { alignItems: 'flex-end' },

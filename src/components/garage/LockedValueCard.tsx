@@ -35,7 +35,7 @@ export function LockedValueCard(): ReactElement {
         </AppText>
         <AppText variant="heading">See your total worth</AppText>
         <AppText variant="caption" color="textSecondary">
-          Real sales against what you paid
+          From real sold prices
         </AppText>
       </View>
       <View>

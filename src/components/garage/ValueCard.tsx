@@ -26,6 +26,8 @@ export function ValueCard(): ReactElement {
   const { worth, paid, differenceCents, unpricedCount } = totals;
   const currency = totals.settings.displayCurrency;
   const sentences = describeTotals(totals);
+  // Without any range, the worth is unknown rather than zero.
+  const hasWorth = totals.pricedAt !== null;
 
   return (
     <Card style={styles.card}>
@@ -33,7 +35,7 @@ export function ValueCard(): ReactElement {
       <View>
         <Figure
           label="Total worth"
-          value={formatMoney(worth.cents, currency)}
+          value={hasWorth ? formatMoney(worth.cents, currency) : null}
           variant="priceLarge"
         />
         <PriceRefreshStatus pricedAt={totals.pricedAt} />
@@ -42,7 +44,7 @@ export function ValueCard(): ReactElement {
         <Figure label="Paid" value={formatMoney(paid.cents, currency)} />
         <Figure
           label="Difference"
-          value={formatDifference(differenceCents, currency)}
+          value={hasWorth ? formatDifference(differenceCents, currency) : null}
           color={selectDifferenceColor(differenceCents)}
         />
         <View>
@@ -64,7 +66,7 @@ export function ValueCard(): ReactElement {
 
 interface FigureProps {
   label: string;
-  value: string;
+  value: string | null;
   variant?: TextVariant;
   color?: ColorName;
 }
@@ -76,17 +78,17 @@ function Figure({
   color,
 }: FigureProps): ReactElement {
   return (
-    <View accessible role="group" aria-label={`${label} ${value}`}>
+    <View accessible role="group" aria-label={`${label} ${value ?? 'unknown'}`}>
       <AppText variant="label" color="textSecondary">
         {label}
       </AppText>
       <AppText
         variant={variant}
-        color={color}
+        color={value === null ? 'textSecondary' : color}
         numberOfLines={1}
         adjustsFontSizeToFit
       >
-        {value}
+        {value ?? '—'}
       </AppText>
     </View>
   );

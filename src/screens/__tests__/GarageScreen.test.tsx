@@ -12,6 +12,7 @@ import {
   renderApp,
 } from '../../../dev/testing/renderApp';
 import type { TestServiceOptions } from '../../../dev/testing/testServices';
+import { GARAGE_PAGE_SIZE } from '../../services/database/garageListRepository';
 
 const ITEMS = [
   { releaseId: 'HKG12', quantity: 2, paidEachCents: 350, note: 'Swap meet' },
@@ -81,6 +82,18 @@ describe('the list', () => {
     await pressControl('Edit Sample Coupe');
 
     expect(screen.getByLabelText('Quantity')).toHaveDisplayValue('3');
+  });
+
+  test('loads the next page at the end of the list', async () => {
+    const items = [{ releaseId: 'HKG27' }, ...Array(GARAGE_PAGE_SIZE).fill({})];
+    await renderApp('Garage', { services: await createGarageServices(items) });
+
+    fireEvent.scroll(screen.getByTestId('garage-list'), {
+      nativeEvent: { contentOffset: { x: 0, y: 4500 } },
+    });
+    await flushUpdates();
+
+    expect(screen.getByText('Volvo P1800 Gasser')).toBeOnTheScreen();
   });
 
   test('filters by text', async () => {

@@ -66,6 +66,16 @@ describe('with Pro', () => {
     },
   );
 
+  test('shows an unknown worth, not zero, when no item has a range', async () => {
+    const services = await createGarageServices([{}], {
+      scenario: { tier: 'pro', api: 'empty' },
+    });
+
+    await renderApp('Garage', { services });
+
+    expect(screen.getByLabelText('Total worth unknown')).toBeOnTheScreen();
+  });
+
   test('refreshes on request after a failure', async () => {
     const { scenario } = await renderGarage({ api: 'error' });
     scenario.updateState({ api: 'server' });

@@ -1,6 +1,6 @@
 import type {
-  GarageEntry,
   GarageItem,
+  GaragePage,
   GarageRequest,
   GarageSort,
 } from '../../domain/garage';
@@ -31,14 +31,15 @@ const ORDERS: Record<GarageSort, string> = {
 };
 
 /** The words of an item other than those of its casting, each after a space. */
-const DETAIL_TERMS = `lower(concat_ws(' ', '', toy_number, year, color, color_family, condition))`;
+const DETAIL_TERMS = `' ' || concat_ws(' ', toy_number, year, color, color_family, condition)`;
 
 interface PageRow extends GarageItem {
   worthCents: number | null;
   worthCurrency: string;
+  matchingCarCount: number;
 }
 
-interface SqlCondition {
+interface SqlStatement {
   sql: string;
   /** The values of the placeholders `?1` to `?n`. */
   parameters: SqlValue[];
@@ -48,31 +49,34 @@ export async function loadGaragePage(
   executor: SqlExecutor,
   request: GarageRequest,
   offset: number,
-): Promise<GarageEntry[]> {
+): Promise<GaragePage> {
   const rows = await loadPageRows(executor, request, offset);
   const releaseIds = rows.map(row => row.releaseId);
   const releases = await loadReleases(executor, releaseIds);
   const releasesById = new Map(releases.map(release => [release.id, release]));
 
-  return rows.flatMap(({ worthCents, worthCurrency, ...item }) => {
+  const totalCarCount = await countCars(executor);
+  const page: GaragePage = { entries: [], matchingCarCount: 0, totalCarCount };
+  for (const row of rows) {
+    const {
+      worthCents: cents,
+      worthCurrency: currency,
+      matchingCarCount,
+      ...item
+    } = row;
     const release = releasesById.get(item.releaseId);
-    const worth =
-      worthCents === null
-        ? null
-        : { cents: worthCents, currency: worthCurrency };
-    return release ? { item, release, worth } : [];
-  });
+    const worth = cents === null ? null : { cents, currency };
+    page.matchingCarCount = matchingCarCount;
+    if (release) {
+      page.entries.push({ item, release, worth });
+    }
+  }
+  return page;
 }
 
-/** Sums the quantities of the items that match `filterText`. */
-export async function countGarageCars(
-  executor: SqlExecutor,
-  filterText = '',
-): Promise<number> {
-  const filter = buildFilterCondition(filterText);
+async function countCars(executor: SqlExecutor): Promise<number> {
   const [row] = await executor.execute<{ carCount: number | null }>(
-    `SELECT sum(quantity) AS carCount FROM garage_items WHERE ${filter.sql}`,
-    filter.parameters,
+    'SELECT sum(quantity) AS carCount FROM garage_items',
   );
   return row?.carCount ?? 0;
 }
@@ -82,18 +86,20 @@ async function loadPageRows(
   { filterText, sort }: GarageRequest,
   offset: number,
 ): Promise<PageRow[]> {
-  const filter = buildFilterCondition(filterText);
+  const matches = buildMatchesTable(filterText.trim());
   const { displayCurrency, exchangeRates } =
     await loadCurrencySettings(executor);
   const rates = exchangeRates?.rates ?? { [displayCurrency]: 1 };
   return executor.execute(
-    `SELECT ${GARAGE_ITEM_COLUMNS}, quantity * median_cents AS worthCents,
-       price_ranges.currency AS worthCurrency
-     FROM (SELECT * FROM garage_items WHERE ${filter.sql}) AS garage_items
+    `WITH matches AS ${matches.sql}
+     SELECT ${GARAGE_ITEM_COLUMNS}, quantity * median_cents AS worthCents,
+       price_ranges.currency AS worthCurrency,
+       (SELECT sum(quantity) FROM matches) AS matchingCarCount
+     FROM matches AS garage_items
      LEFT JOIN price_ranges USING (release_id, condition)
      CROSS JOIN (SELECT ? AS rates)
      ORDER BY ${ORDERS[sort]} LIMIT ${GARAGE_PAGE_SIZE} OFFSET ?`,
-    [...filter.parameters, JSON.stringify(rates), offset],
+    [...matches.parameters, JSON.stringify(rates), offset],
   );
 }
 
@@ -101,21 +107,26 @@ async function loadPageRows(
  * An item matches when its note contains `filterText`, or when each word of
  * `filterText` starts a search term of its casting or one of `DETAIL_TERMS`.
  */
-function buildFilterCondition(filterText: string): SqlCondition {
-  const text = filterText.trim();
-  if (text === '') {
-    return { sql: 'TRUE', parameters: [] };
+function buildMatchesTable(filterText: string): SqlStatement {
+  if (filterText === '') {
+    return {
+      sql: 'NOT MATERIALIZED (SELECT * FROM garage_items)',
+      parameters: [],
+    };
   }
-  const prefixes = splitWords(text).map(word => ` ${word}`);
-  const prefixConditions = prefixes.map((_, index) => {
-    const prefix = `?${index + 2}`;
-    return `(instr(all_terms, ${prefix}) OR instr(${DETAIL_TERMS}, ${prefix}))`;
+  // A normalized word has only letters and digits, so it needs no escaping.
+  const patterns = splitWords(filterText).map(word => `% ${word}%`);
+  const wordConditions = patterns.map((_, index) => {
+    const pattern = `?${index + 2}`;
+    return `(all_terms LIKE ${pattern} OR ${DETAIL_TERMS} LIKE ${pattern})`;
   });
   return {
-    sql: `instr(lower(note), lower(?1)) OR EXISTS (
-      SELECT 1 FROM releases JOIN search_keys USING (casting_id)
-      WHERE releases.id = release_id
-        AND ${prefixConditions.join(' AND ') || 'FALSE'})`,
-    parameters: [text, ...prefixes],
+    sql: `MATERIALIZED (
+      SELECT garage_items.* FROM garage_items
+      CROSS JOIN releases ON releases.id = release_id
+      CROSS JOIN search_keys USING (casting_id)
+      WHERE instr(lower(note), lower(?1))
+        OR ${wordConditions.join(' AND ') || 'FALSE'})`,
+    parameters: [filterText, ...patterns],
   };
 }

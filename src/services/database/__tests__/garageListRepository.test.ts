@@ -5,11 +5,7 @@ import {
 import type { GarageItem, GarageRequest } from '../../../domain/garage';
 import type { Database } from '../../types/database';
 import { EXCHANGE_RATES } from '../currencyRepository';
-import {
-  countGarageCars,
-  GARAGE_PAGE_SIZE,
-  loadGaragePage,
-} from '../garageListRepository';
+import { GARAGE_PAGE_SIZE, loadGaragePage } from '../garageListRepository';
 import { saveCurrencySetting } from '../priceRepository';
 
 const ITEMS: Partial<GarageItem>[] = [
@@ -34,7 +30,7 @@ async function loadItemIds(
   request: Partial<GarageRequest>,
   offset = 0,
 ) {
-  const entries = await loadGaragePage(
+  const { entries } = await loadGaragePage(
     database,
     { filterText: '', sort: 'newest', ...request },
     offset,
@@ -117,7 +113,13 @@ test.each([
 test('counts the cars of the matching items by quantity', async () => {
   const { database } = await createGarageServices(ITEMS);
 
-  expect(await countGarageCars(database, 'white')).toBe(5);
+  const page = await loadGaragePage(
+    database,
+    { filterText: 'white', sort: 'newest' },
+    0,
+  );
+
+  expect(page).toMatchObject({ matchingCarCount: 5, totalCarCount: 6 });
 });
 
 test('pages through items that tie without repeating or skipping one', async () => {
