@@ -163,6 +163,11 @@ def test_logo_is_not_a_casting_name():
     assert rank_texts("HOTWHEELS", releases=[build_release(casting_id="bot")]) == []
 
 
+def test_logo_is_not_a_series_name():
+    releases = [build_release(year=2000, series="2000 Hot Wheels"), NEWER]
+    assert list_release_ids(rank_texts("HOTWHEELS", NAME, releases=releases))[0] == "HTB12"
+
+
 def test_short_name_without_a_number_or_series_is_no_match():
     assert rank_texts("HOTWHEELS", "MARIO", releases=[build_release(casting_id="mario")]) == []
 

@@ -32,11 +32,13 @@ _OTHER_BRAND_PATTERN = re.compile(
 # Hot Wheels bases show no scale (1:64) and no Matchbox model number (MB667).
 _OTHER_BASE_PATTERN = re.compile(r"\b1 ?[:/] ?[4-9]\d\b|\bMB ?\d{3,4}\b")
 
-_OWN_MARK_KEYS = [create_match_key(name) for name in ("Hot Wheels", "Mattel", "Malaysia")]
+_LOGO_KEY = create_match_key("Hot Wheels")
+_OWN_MARK_KEYS = [_LOGO_KEY, create_match_key("Mattel"), create_match_key("Malaysia")]
 _OWN_MARK_PATTERN = re.compile(r"^HW |\d/(?:250|365)\b|\b118\d ?MJ")
 
 OTHER_BRAND_MIN_RATIO = 84
 OWN_MARK_MIN_RATIO = 78
+LOGO_MIN_RATIO = 70
 
 
 def shows_other_brand(lines: Iterable[TextLine]) -> bool:
@@ -57,6 +59,10 @@ def shows_hot_wheels_mark(lines: Iterable[TextLine]) -> bool:
         or _contains_key(line, _OWN_MARK_KEYS, OWN_MARK_MIN_RATIO)
         for line in lines
     )
+
+
+def is_hot_wheels_logo(line: TextLine) -> bool:
+    return fuzz.ratio(_LOGO_KEY, create_match_key(line.text)) >= LOGO_MIN_RATIO
 
 
 def _contains_key(line: TextLine, keys: Iterable[str], min_ratio: float) -> bool:

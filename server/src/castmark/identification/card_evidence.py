@@ -11,7 +11,13 @@ from castmark.catalog.schemas import Release
 from castmark.catalog.types import ColorFamily
 from castmark.identification import codes
 from castmark.identification.brands import shows_hot_wheels_mark, shows_other_brand
-from castmark.identification.names import NameIndex, NameMatch, create_match_key, list_phrases
+from castmark.identification.names import (
+    NameIndex,
+    NameMatch,
+    create_match_key,
+    is_boilerplate,
+    list_phrases,
+)
 from castmark.identification.text_line import TextLine
 
 COLLECTOR_NUMBER_SCORE = 12
@@ -61,7 +67,7 @@ def collect_card_evidence(names: NameIndex, lines: Sequence[TextLine]) -> CardEv
         fractions={fraction for text in texts for fraction in codes.find_fractions(text)},
         bare_numbers={number for text in texts for number in codes.find_bare_numbers(text)},
         years={year for text in texts for year in codes.find_years(text)},
-        phrase_keys={phrase.key for phrase in phrases},
+        phrase_keys={phrase.key for phrase in phrases if not is_boilerplate(phrase.key)},
         is_back=sum(map(len, set(texts))) >= MIN_BACK_CHARACTER_COUNT,
         is_premium=any(_PREMIUM_PATTERN.search(text) for text in texts),
         has_hot_wheels_mark=shows_hot_wheels_mark(lines),

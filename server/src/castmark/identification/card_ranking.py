@@ -19,7 +19,7 @@ from castmark.identification.matches import Match, select_best_castings, sort_ma
 
 # Nearly every toy number has a valid neighbor one character away, so these limits apply to the
 # least certain character.
-CONCLUSIVE_CONFIDENCE = 0.9
+HIGH_CONFIDENCE = 0.9
 MIN_UNCONFIRMED_CONFIDENCE = 0.75
 # A number that more castings share is that of an assortment, not of a multipack.
 MAX_PACK_CASTING_COUNT = 10
@@ -57,12 +57,9 @@ def rank_card(
 
 def is_conclusive(index: CatalogIndex, reading: ToyNumberReading) -> bool:
     """Return whether `reading` identifies the card without any other text."""
-    return reading.confidence >= CONCLUSIVE_CONFIDENCE and _is_product_number(index, reading)
-
-
-def _is_product_number(index: CatalogIndex, reading: ToyNumberReading) -> bool:
     return (
         reading.has_suffix
+        and reading.confidence >= MIN_UNCONFIRMED_CONFIDENCE
         and reading.toy_number not in MAINLINE_ASSORTMENT_NUMBERS
         and 1 <= _count_castings(index, reading) <= MAX_PACK_CASTING_COUNT
     )
@@ -72,7 +69,7 @@ def _is_clear_modern_number(index: CatalogIndex, reading: ToyNumberReading) -> b
     """Unlike the older formats, AAA99 does not resemble a postal code or a year."""
     return (
         reading.toy_number[:3].isalpha()
-        and reading.confidence >= CONCLUSIVE_CONFIDENCE
+        and reading.confidence >= HIGH_CONFIDENCE
         and _count_castings(index, reading) == 1
     )
 
@@ -95,7 +92,7 @@ def _find_numbered_releases(index: CatalogIndex, evidence: CardEvidence) -> list
             return named
         if _is_misreading(index, reading, named_casting_ids):
             continue
-        if reading.confidence >= MIN_UNCONFIRMED_CONFIDENCE and _is_product_number(index, reading):
+        if is_conclusive(index, reading):
             return releases
         if is_suffix_optional and _is_clear_modern_number(index, reading):
             return releases
@@ -104,7 +101,7 @@ def _find_numbered_releases(index: CatalogIndex, evidence: CardEvidence) -> list
 
 def _is_misreading(index: CatalogIndex, reading: ToyNumberReading, casting_ids: list[str]) -> bool:
     """Return whether one of the castings that the card names has a number close to `reading`."""
-    max_distance = 1 if reading.confidence >= CONCLUSIVE_CONFIDENCE else 2
+    max_distance = 1 if reading.confidence >= HIGH_CONFIDENCE else 2
     return any(
         Levenshtein.distance(reading.toy_number, release.toy_number or "") <= max_distance
         for casting_id in casting_ids

@@ -38,6 +38,7 @@ _BOILERPLATE = (
     "RACE!",
     "TRACK",
     "PREMIUM",
+    "CULTURE",
     "TREASURE HUNT",
 )
 BOILERPLATE_SIMILARITY = 0.8
@@ -104,10 +105,14 @@ class NameIndex:
             query,
             self._keys,
             scorer=Indel.normalized_similarity,
-            score_cutoff=MIN_SIMILARITY,
+            score_cutoff=1 if is_boilerplate(query) else MIN_SIMILARITY,
             limit=None,
         )
         return [(key, score) for key, score, _ in results if score > boilerplate_similarity]
+
+
+def is_boilerplate(key: str) -> bool:
+    return _measure_boilerplate_similarity(key) >= BOILERPLATE_SIMILARITY
 
 
 def _measure_boilerplate_similarity(key: str) -> float:
@@ -129,9 +134,7 @@ def list_phrases(lines: Sequence[TextLine]) -> Iterator[Phrase]:
     for line in legible_lines:
         yield from _list_word_runs(line)
     joinable_lines = [
-        line
-        for line in legible_lines
-        if _measure_boilerplate_similarity(create_match_key(line.text)) < BOILERPLATE_SIMILARITY
+        line for line in legible_lines if not is_boilerplate(create_match_key(line.text))
     ]
     for first, second in permutations(joinable_lines, 2):
         if _is_continuation(first.box, second.box):

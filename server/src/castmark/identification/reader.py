@@ -5,7 +5,7 @@ from dataclasses import replace
 
 from cv2.typing import MatLike
 
-from castmark.identification.brands import shows_hot_wheels_mark
+from castmark.identification.brands import is_hot_wheels_logo, shows_hot_wheels_mark
 from castmark.identification.geometry import Box
 from castmark.identification.imaging import crop_box
 from castmark.identification.ocr import OcrEngine
@@ -99,7 +99,7 @@ class PhotoReader:
         return any(
             line.box.covers_line(box)
             for line in self.lines
-            if min(line.character_confidences) >= FINAL_CONFIDENCE
+            if min(line.character_confidences) >= FINAL_CONFIDENCE or is_hot_wheels_logo(line)
         )
 
 

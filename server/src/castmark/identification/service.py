@@ -31,7 +31,7 @@ class Identifier:
         self._index_lock = Lock()
         # The server starts without PostgreSQL too. The first scan then builds the index.
         with suppress(DBAPIError):
-            self.load_current_index()
+            self._load_current_index()
 
     def identify_photo(
         self, jpeg: Image.Image, mode: ScanMode, deadline: Deadline
@@ -39,11 +39,11 @@ class Identifier:
         """Return the best suggestions for the text that can be read before `deadline`."""
         image = cv2.cvtColor(np.asarray(decode_jpeg(jpeg)), cv2.COLOR_RGB2BGR)
         reader = PhotoReader(self._ocr, correct_exposure(image), mode, deadline)
-        index = self.load_current_index()
+        index = self._load_current_index()
         matches = scan_card(reader, index) if mode == "card" else scan_base(reader, index)
         return [_create_suggestion(index, match) for match in matches[:MAX_SUGGESTION_COUNT]]
 
-    def load_current_index(self) -> CatalogIndex:
+    def _load_current_index(self) -> CatalogIndex:
         """Return the cached index, after rebuilding it if the catalog version has changed."""
         with self._index_lock, Session(self._engine) as session:
             if self._index is None or self._index.version != get_catalog_version(session):
