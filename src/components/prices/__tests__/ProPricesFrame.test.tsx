@@ -34,11 +34,11 @@ describe.each([
 
   test('locks when the plan expires while it is open', async () => {
     const services = await createTestServices();
-    jest.spyOn(services.billing, 'currentEntitlement').mockResolvedValue({
-      tier: 'pro',
-      plan: 'weekly',
-      expiresAt: Date.now() + millisecondsInMinute,
-    });
+    const expiresAt = Date.now() + millisecondsInMinute;
+    services.billing.currentEntitlement = async () =>
+      Date.now() < expiresAt
+        ? { tier: 'pro', plan: 'weekly', expiresAt }
+        : { tier: 'free' };
     await renderApp(routeName, { params, services });
     expect(screen.queryAllByRole('link')).not.toHaveLength(0);
 
