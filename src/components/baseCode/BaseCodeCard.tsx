@@ -7,7 +7,7 @@ import type { Release } from '../../domain/catalog';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { LabeledCard } from '../superCheck/LabeledCard';
-import { Tip } from '../superCheck/Tip';
+import { IconListItem } from '../common/IconListItem';
 import { BaseCodeSheet } from './BaseCodeSheet';
 
 /** The checks before paying: known base codes, and rivets for a wheel swap. */
@@ -36,7 +36,7 @@ export function BaseCodeCard({ release }: { release: Release }): ReactElement {
             onPress={() => setIsSheetOpen(true)}
           />
         </View>
-        <Tip
+        <IconListItem
           icon={Wrench}
           text="Look at the rivets on the base. Drill marks, screws or glue mean it was opened, and the wheels may have been swapped."
         />

@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
-import { Tip } from '../superCheck/Tip';
+import { IconListItem } from '../common/IconListItem';
 
 const BENEFITS = [
   { icon: InfinityIcon, text: 'Unlimited scans and lookups' },
@@ -19,7 +19,7 @@ export function ProBenefits(): ReactElement {
   return (
     <View style={styles.list}>
       {BENEFITS.map(benefit => (
-        <Tip key={benefit.text} {...benefit} />
+        <IconListItem key={benefit.text} {...benefit} />
       ))}
     </View>
   );

@@ -22,7 +22,7 @@ import { ANSWER_LABELS } from './resultText';
 import { StepProgress } from './StepProgress';
 import { SupportingMarks } from './SupportingMarks';
 import { TELL_GUIDES } from './tellGuides';
-import { Tip } from './Tip';
+import { IconListItem } from '../common/IconListItem';
 
 const CONDITION_OPTIONS: Option<Condition>[] = [
   { value: 'carded', label: 'Still on the card' },
@@ -90,7 +90,7 @@ export function QuestionStep({
             onChange={onChangeCondition}
           />
           {tips[condition].map(tip => (
-            <Tip key={tip.text} {...tip} />
+            <IconListItem key={tip.text} {...tip} />
           ))}
           {tell === 'paint' && (
             <SupportingMarks year={year} condition={condition} />

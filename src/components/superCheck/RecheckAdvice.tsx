@@ -6,7 +6,7 @@ import type { SuperVersions } from '../../domain/superVersions';
 import { ExceptionCard } from './ExceptionCard';
 import { LabeledCard } from './LabeledCard';
 import { TELL_GUIDES } from './tellGuides';
-import { Tip } from './Tip';
+import { IconListItem } from '../common/IconListItem';
 
 interface RecheckAdviceProps {
   tell: Tell;
@@ -24,7 +24,7 @@ export function RecheckAdvice({
   }
   return (
     <LabeledCard isHighlighted label={`To settle the ${tell}`}>
-      <Tip {...TELL_GUIDES[tell].recheckTip} />
+      <IconListItem {...TELL_GUIDES[tell].recheckTip} />
     </LabeledCard>
   );
 }

@@ -16,7 +16,7 @@ import type { Condition } from '../../domain/sale';
 import type { Tell } from '../../domain/superCheck';
 import type { BadgeProps } from '../common/Badge';
 import type { DiagramProps } from './Diagram';
-import type { TipProps } from './Tip';
+import type { IconListItemProps } from '../common/IconListItem';
 
 export const VERSIONS = ['super', 'regular'] as const;
 
@@ -41,9 +41,9 @@ interface TellGuide {
   /** What a typical Super has. */
   feature: string;
   references: Record<Version, Reference>;
-  tips: Record<Condition, TipProps[]>;
+  tips: Record<Condition, IconListItemProps[]>;
   /** How to settle an unsure answer. */
-  recheckTip: TipProps;
+  recheckTip: IconListItemProps;
 }
 
 export const TELL_GUIDES: Record<Tell, TellGuide> = {

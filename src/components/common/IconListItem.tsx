@@ -3,16 +3,19 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors } from '../../constants/theme';
-import { AppText } from '../common/AppText';
+import { AppText } from './AppText';
 
-export interface TipProps {
+export interface IconListItemProps {
   icon: LucideIcon;
   text: string;
 }
 
-export function Tip({ icon: Icon, text }: TipProps): ReactElement {
+export function IconListItem({
+  icon: Icon,
+  text,
+}: IconListItemProps): ReactElement {
   return (
-    <View style={styles.tip}>
+    <View style={styles.item}>
       <Icon size={18} color={colors.accent} />
       <AppText variant="caption" style={styles.text}>
         {text}
@@ -22,6 +25,6 @@ export function Tip({ icon: Icon, text }: TipProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  tip: { flexDirection: 'row', gap: 10 },
+  item: { flexDirection: 'row', gap: 10 },
   text: { flex: 1 },
 });
