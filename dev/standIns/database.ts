@@ -10,6 +10,8 @@ import type { Scenario } from './scenario';
 
 const WRITE_PATTERN = /^\s*(INSERT|UPDATE|DELETE|CREATE)\b/;
 
+const DISK_DELAY_MS = 10_000;
+
 export interface BundledCatalog {
   version: number;
   loadBytes(): Promise<Uint8Array>;
@@ -38,8 +40,15 @@ export function createSqlJsDatabase({
 
   const executor: SqlExecutor = {
     async execute<Row>(sql: string, parameters?: SqlValue[]) {
-      if (scenario.getState().disk === 'full' && WRITE_PATTERN.test(sql)) {
+      const { disk } = scenario.getState();
+      if (disk === 'full' && WRITE_PATTERN.test(sql)) {
         throw new Error('database or disk is full');
+      }
+      if (disk === 'unreadable') {
+        throw new Error('disk I/O error');
+      }
+      if (disk === 'delay') {
+        await new Promise(resolve => setTimeout(resolve, DISK_DELAY_MS));
       }
       const statement = connection.prepare(sql, parameters);
       try {

@@ -7,7 +7,7 @@ export const SCENARIO_OPTIONS = {
   store: ['available', 'cancel', 'pending', 'failure', 'delay', 'unavailable'],
   camera: ['working', 'error'],
   recognizer: ['working', 'error'],
-  disk: ['working', 'full', 'unreadable'],
+  disk: ['working', 'full', 'unreadable', 'delay'],
   keychain: ['working', 'unreadable'],
 } as const;
 
