@@ -29,7 +29,7 @@ export function VerdictHero({
   release,
   onLayout,
 }: VerdictHeroProps): ReactElement {
-  const { castingName, toyNumber, color } = release;
+  const { castingName, toyNumber, color, year, series } = release;
   const layout = useIsCompact() ? LAYOUTS.compact : LAYOUTS.regular;
   const badges = useReleaseBadges(release);
   const [photoSize, setPhotoSize] = useState<Size>();
@@ -40,6 +40,7 @@ export function VerdictHero({
     ? photoSize.width / photoSize.height
     : ARTWORK_ASPECT_RATIO;
   const isLongName = castingName.length > layout.maxDisplayLength;
+  const yearPrefix = series?.startsWith(String(year)) ? null : year;
 
   return (
     <View style={styles.hero} onLayout={onLayout}>
@@ -49,8 +50,8 @@ export function VerdictHero({
         onPhotoLoad={setPhotoSize}
         style={[styles.image, { height, width: height * aspectRatio }]}
       />
-      <AppText variant="label" color="textSecondary" numberOfLines={2}>
-        {joinParts([release.year, release.series, release.collectorNumber])}
+      <AppText variant="label" numberOfLines={2}>
+        {joinParts([yearPrefix, series, release.collectorNumber])}
       </AppText>
       <AppText variant={isLongName ? 'title' : 'display'} role="heading">
         {castingName}
@@ -58,7 +59,7 @@ export function VerdictHero({
       <View style={styles.tags}>
         {toyNumber !== null && <AppText variant="code">{toyNumber}</AppText>}
         {color !== null && (
-          <AppText variant="caption" color="textSecondary" style={styles.color}>
+          <AppText variant="caption" style={styles.color}>
             {color}
           </AppText>
         )}
