@@ -50,9 +50,7 @@ export function MatchOutline({
   const badge = CHASE_BADGES[release.chaseKind ?? 'TH'];
   const color = colors[badge.color];
   const { x, y, width, height } = expandRect(textRect, OUTLINE_MARGIN);
-  // A name is printed under the car, which its label should not cover.
-  const isLabelBelow =
-    !isSolid && y + height + LABEL_CLEARANCE <= viewSize.height;
+  const isLabelBelow = y + height + LABEL_CLEARANCE <= viewSize.height;
   const labelWidth = labelRect?.width ?? 0;
   const labelLeft = Math.min(
     Math.max(spacing.xs, getCenter(textRect).x - labelWidth / 2),

@@ -31,6 +31,7 @@ export function PegViewfinder({
       onLayout={onLayout}
       style={{ marginBottom }}
     >
+      <HeaderScrim />
       {viewRect &&
         sample?.matches.map((match, index) => (
           <MatchOutline
@@ -40,7 +41,6 @@ export function PegViewfinder({
             viewSize={viewRect}
           />
         ))}
-      <HeaderScrim />
       {isDimmed && <View style={[StyleSheet.absoluteFill, styles.scrim]} />}
     </CameraView>
   );
