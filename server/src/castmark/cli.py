@@ -6,6 +6,7 @@ import sys
 import typer
 import uvicorn
 from psycopg.errors import UndefinedTable
+from pydantic import ValidationError
 from sqlalchemy.exc import OperationalError, ProgrammingError
 
 from castmark.catalog.commands import catalog_cli
@@ -50,6 +51,12 @@ def run_cli() -> None:
         cli()
     except OperatorError as error:
         sys.exit(f"Error: {error}")
+    except ValidationError as error:
+        if error.title != Settings.__name__:
+            raise
+        details = error.errors()[0]
+        variable_name = str(details["loc"][0]).upper()
+        sys.exit(f"Error: {variable_name} is invalid. {details['msg']}.")
     except OperationalError as error:
         sys.exit(
             f"Error: cannot use PostgreSQL at DATABASE_URL ({describe_database_error(error)}). "

@@ -7,9 +7,11 @@ from typing import Annotated
 
 from fastapi import Depends, Request
 from fastapi.responses import JSONResponse
-from sqlalchemy import Engine, MetaData, create_engine, make_url
-from sqlalchemy.exc import DBAPIError
+from sqlalchemy import URL, Engine, MetaData, create_engine, make_url
+from sqlalchemy.exc import ArgumentError, DBAPIError
 from sqlalchemy.orm import DeclarativeBase, Session
+
+from castmark.errors import OperatorError
 
 CONNECT_TIMEOUT_SECONDS = 5
 RETRY_AFTER_SECONDS = 5
@@ -28,10 +30,20 @@ class Base(DeclarativeBase):
     )
 
 
+def parse_database_url(database_url: str) -> URL:
+    try:
+        return make_url(database_url)
+    except ArgumentError:
+        # The cause is omitted because its message can quote part of the password.
+        raise OperatorError(
+            "DATABASE_URL is not a valid URL. Use postgresql://USER:PASSWORD@HOST:PORT/DATABASE."
+        ) from None
+
+
 def create_database_engine(database_url: str) -> Engine:
     """Create a pooled engine that replaces the connections closed by a PostgreSQL restart."""
     return create_engine(
-        make_url(database_url).set(drivername="postgresql+psycopg"),
+        parse_database_url(database_url).set(drivername="postgresql+psycopg"),
         pool_pre_ping=True,
         connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS},
     )

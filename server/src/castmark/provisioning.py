@@ -7,10 +7,10 @@ from uuid import uuid4
 
 from alembic import command
 from alembic.config import Config
-from sqlalchemy import Connection, make_url, text
+from sqlalchemy import Connection, text
 from sqlalchemy.exc import DBAPIError
 
-from castmark.database import create_database_engine, describe_database_error
+from castmark.database import create_database_engine, describe_database_error, parse_database_url
 from castmark.errors import OperatorError
 
 ALEMBIC_CONFIG_PATH = Path(__file__).parents[2] / "alembic.ini"
@@ -21,7 +21,7 @@ def migrate_database(database_url: str) -> None:
 
 
 def create_database_if_absent(database_url: str) -> None:
-    name = make_url(database_url).database or ""
+    name = parse_database_url(database_url).database or ""
     with connect_to_server(database_url) as connection:
         query = text("SELECT 1 FROM pg_database WHERE datname = :name")
         if not connection.scalar(query, {"name": name}):
@@ -33,7 +33,9 @@ def create_database_if_absent(database_url: str) -> None:
 def create_temporary_database(server_url: str) -> Iterator[str]:
     """Yield the URL of a new migrated database on the server of `server_url`, then drop it."""
     name = f"castmark_temporary_{uuid4().hex}"
-    database_url = make_url(server_url).set(database=name).render_as_string(hide_password=False)
+    database_url = (
+        parse_database_url(server_url).set(database=name).render_as_string(hide_password=False)
+    )
     create_database_if_absent(database_url)
     try:
         migrate_database(database_url)
@@ -46,7 +48,7 @@ def create_temporary_database(server_url: str) -> Iterator[str]:
 @contextmanager
 def connect_to_server(database_url: str) -> Iterator[Connection]:
     """Connect to the maintenance database in autocommit mode, which CREATE DATABASE requires."""
-    maintenance_url = make_url(database_url).set(database="postgres")
+    maintenance_url = parse_database_url(database_url).set(database="postgres")
     engine = create_database_engine(maintenance_url.render_as_string(hide_password=False))
     try:
         with engine.connect() as connection:
