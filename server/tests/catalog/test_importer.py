@@ -104,6 +104,17 @@ class TestTruncation:
         with pytest.raises(TruncatedSnapshotError, match="no row of page_kind year_list"):
             import_snapshot(session, build_snapshot([build_page_row()]))
 
+    def test_first_import_without_the_list_of_a_year_is_refused(self, session):
+        snapshot = build_importable_snapshot(HUNDRED_ROWS * 2)
+
+        with pytest.raises(TruncatedSnapshotError, match="rows of 2023, but no list of that year"):
+            import_snapshot(session, snapshot)
+
+    def test_year_before_the_chase_lists_requires_no_list(self, session):
+        rows = [row._replace(year="1973") for row in HUNDRED_ROWS * 2]
+
+        assert import_snapshot(session, build_importable_snapshot(rows)).is_new_version
+
     def test_snapshot_without_the_castings_of_its_rows_is_refused(self, session):
         snapshot = build_importable_snapshot([build_page_row()])
 

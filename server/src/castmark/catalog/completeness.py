@@ -2,6 +2,7 @@
 
 from collections import Counter
 
+from castmark.catalog.normalization.cells import parse_year
 from castmark.catalog.schemas import CatalogDelta
 from castmark.catalog.snapshot import (
     CASTING_PAGE,
@@ -14,6 +15,9 @@ from castmark.errors import OperatorError
 
 MAX_LOSS_FRACTION = 0.02
 MAX_CHASE_LIST_LOSS_FRACTION = 0.25
+FIRST_CHASE_YEAR = 1995
+# Casting pages can announce a few releases of a year before the wiki has that year's list.
+MAX_ROW_COUNT_WITHOUT_YEAR_LIST = 100
 
 
 class TruncatedSnapshotError(OperatorError):
@@ -22,11 +26,34 @@ class TruncatedSnapshotError(OperatorError):
 
 
 def check_snapshot_files(snapshot: Snapshot) -> None:
-    """Raise TruncatedSnapshotError if a kind of page is absent or the two files disagree."""
+    """Raise TruncatedSnapshotError if pages are absent from `snapshot` or its files disagree."""
+    _check_page_kinds(snapshot)
+    _check_year_lists(snapshot)
+    _check_casting_titles(snapshot)
+
+
+def _check_page_kinds(snapshot: Snapshot) -> None:
     page_kinds = {row.page_kind for row in snapshot.rows}
     for page_kind in (CASTING_PAGE, YEAR_LIST_PAGE):
         if page_kind not in page_kinds:
             raise TruncatedSnapshotError(f"{ROWS_FILE_NAME} has no row of page_kind {page_kind}")
+
+
+def _check_year_lists(snapshot: Snapshot) -> None:
+    listed_years = {
+        parse_year(row.year) for row in snapshot.rows if row.page_kind == YEAR_LIST_PAGE
+    }
+    row_counts = Counter(year for row in snapshot.rows if (year := parse_year(row.year)))
+    for year, row_count in sorted(row_counts.items()):
+        requires_list = year >= FIRST_CHASE_YEAR and row_count > MAX_ROW_COUNT_WITHOUT_YEAR_LIST
+        if requires_list and year not in listed_years:
+            raise TruncatedSnapshotError(
+                f"{ROWS_FILE_NAME} has {row_count:,} casting page rows of {year}, "
+                "but no list of that year"
+            )
+
+
+def _check_casting_titles(snapshot: Snapshot) -> None:
     titles = {row.casting_page for row in snapshot.rows if row.page_kind == CASTING_PAGE}
     missing_titles = titles - {casting.title for casting in snapshot.castings}
     if len(missing_titles) > MAX_LOSS_FRACTION * len(snapshot.castings):

@@ -69,7 +69,6 @@ def read_snapshot(snapshot_directory: Path) -> Snapshot:
 
 
 def write_snapshot(snapshot: Snapshot, output_directory: Path) -> None:
-    """Write both files to `output_directory`, each of them atomically."""
     output_directory.mkdir(parents=True, exist_ok=True)
     _write_records(output_directory / ROWS_FILE_NAME, ROW_COLUMNS, snapshot.rows)
     _write_records(output_directory / CASTINGS_FILE_NAME, CASTING_COLUMNS, snapshot.castings)
@@ -106,9 +105,7 @@ def _parse_records(file: TextIO, columns: Sequence[str]) -> Iterator[list[str]]:
 
 
 def _write_records(path: Path, columns: Sequence[str], records: Iterable[Sequence[str]]) -> None:
-    temporary_path = path.with_suffix(".csv.tmp")
-    with temporary_path.open("w", encoding="utf-8", newline="") as file:
+    with path.open("w", encoding="utf-8", newline="") as file:
         writer = csv.writer(file, lineterminator="\n")
         writer.writerow(columns)
         writer.writerows(records)
-    temporary_path.replace(path)

@@ -61,6 +61,14 @@ def test_snapshot_has_rows_of_casting_pages_and_year_lists(wiki, tmp_path):
     ]
 
 
+def test_year_lists_follow_all_casting_pages(wiki, tmp_path):
+    wiki.pages["Zephyr"] = CASTING_WIKITEXT
+
+    snapshot = download_snapshot(tmp_path, transport=wiki.transport)
+
+    assert [row.page_kind for row in snapshot.rows] == ["casting", "casting", "year_list"]
+
+
 def test_page_without_versions_is_not_a_casting(wiki, tmp_path):
     wiki.pages["Loop Track"] = "{{casting|number=HXR11}} A play set."
 

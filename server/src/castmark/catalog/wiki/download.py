@@ -8,7 +8,7 @@ from tempfile import TemporaryDirectory
 import httpx
 
 from castmark.catalog.completeness import check_snapshot_files
-from castmark.catalog.snapshot import Snapshot, write_snapshot
+from castmark.catalog.snapshot import YEAR_LIST_PAGE, Snapshot, write_snapshot
 from castmark.catalog.wiki.client import BATCH_SIZE, WikiClient, WikiPage
 from castmark.catalog.wiki.pages import (
     INFOBOX_TEMPLATE_NAME,
@@ -74,6 +74,8 @@ def _fetch_snapshot(
                 _append_page(snapshot, page, image_base_url)
             if report_progress:
                 report_progress(start_index + len(batch), len(titles))
+    # The year lists come last, so that check_snapshot_files detects a truncated copy of the file.
+    snapshot.rows.sort(key=lambda row: row.year if row.page_kind == YEAR_LIST_PAGE else "")
     return snapshot
 
 
