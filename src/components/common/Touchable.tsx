@@ -27,7 +27,9 @@ export function Touchable({
       style={({ pressed }) => [
         style,
         pressed && styles.pressed,
-        pressableProps.disabled && styles.disabled,
+        pressableProps.disabled &&
+          !pressableProps['aria-busy'] &&
+          styles.disabled,
       ]}
       {...pressableProps}
     />
