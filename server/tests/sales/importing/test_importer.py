@@ -68,6 +68,13 @@ def test_row_that_is_no_longer_clean_removes_its_sale(import_rows, session):
     assert [sale.id for sale in load_sales(session)] == ["1002"]
 
 
+def test_row_that_matches_another_release_moves_its_sale(import_rows, session):
+    import_rows({})
+    import_rows({"title": "Hot Wheels 2023 '82 Toyota Supra Super Treasure Hunt"})
+
+    assert [sale.release_id for sale in load_sales(session)] == ["HKL08 Spectraflame red"]
+
+
 def test_invalid_row_keeps_its_stored_sale(import_rows, session):
     import_rows({})
     import_rows({"price": ""})

@@ -13,6 +13,8 @@ TITLE = "Hot Wheels 2026 Ford Mustang GTD"
         ("loose w/ protector", "loose"),
         ("removed from package", "loose"),
         ("w/o card", "loose"),
+        ("opened, never played with", "loose"),
+        ("never played with", None),
         ("loose sealed", None),
     ],
 )

@@ -12,7 +12,8 @@ def get_rejection_reason(classifier):
 
 
 @pytest.mark.parametrize(
-    "suffix", ["lot", "×2", "4X", "(3)", "qty 2", "set of 2", "2 cars", "3-pack", "w/ mainline"]
+    "suffix",
+    ["lot", "×2", "4X", "(3)", "qty 2", "set of 2", "2 cars", "3-pack", "+ 2", "3 units", "four"],
 )
 def test_count_marks_a_lot(get_rejection_reason, suffix):
     assert get_rejection_reason(suffix) == "lot"
@@ -26,13 +27,31 @@ def test_second_car_marks_a_lot(get_rejection_reason, suffix):
     assert get_rejection_reason(suffix) == "lot"
 
 
-@pytest.mark.parametrize("suffix", ["custom", "wheel swapped", "repainted", "resealed", "style"])
+@pytest.mark.parametrize(
+    "suffix",
+    [
+        "w/ mainline",
+        "/Mainline",
+        "w/ matching mainline",
+        "& standard",
+        "and non STH",
+        "long & short card",
+    ],
+)
+def test_second_version_marks_a_lot(get_rejection_reason, suffix):
+    assert get_rejection_reason(suffix) == "lot"
+
+
+@pytest.mark.parametrize(
+    "suffix", ["custom", "wheel swapped", "repainted", "resealed", "style", "replica"]
+)
 def test_modification_marks_a_custom(get_rejection_reason, suffix):
     assert get_rejection_reason(suffix) == "custom"
 
 
 @pytest.mark.parametrize(
-    "suffix", ["wheel error", "prototype", "signed", "1:18", "sticker", "card only", "Mini GT"]
+    "suffix",
+    ["wheel error", "prototype", "signed", "1:18", "sticker", "card only", "Mini GT", "raffle"],
 )
 def test_other_item_is_unsupported(get_rejection_reason, suffix):
     assert get_rejection_reason(suffix) == "unsupported_item"
@@ -40,7 +59,17 @@ def test_other_item_is_unsupported(get_rejection_reason, suffix):
 
 @pytest.mark.parametrize(
     "suffix",
-    ["x1", "1/64", "Case B", "new & sealed", "ages 3+", "with sticker", "from factory sealed set"],
+    [
+        "x1",
+        "1/64",
+        "Case B",
+        "new & sealed",
+        "ages 3+",
+        "with sticker",
+        "from factory sealed set",
+        "includes protector",
+        "with normal wear",
+    ],
 )
 def test_description_of_one_car_is_clean(get_rejection_reason, suffix):
     assert get_rejection_reason(suffix) is None

@@ -17,6 +17,11 @@ UNIQUE_CASES = {
     "Treasure Hunt without a claim": ("'87 Buick Regal GNX purple", "JJM00"),
     "premium chase with a claim": ("'55 Chevy Bel Air Gasser Thrill Climbers chase", "JKF27"),
     "copyright year with a number": ("2025 Ford Mustang GTD 43/250", "JJJ14"),
+    "old copyright year with a number": ("2023 '87 Buick Regal GNX 9/250", "JJM00"),
+    "old copyright year with series and color": ("Custom Otto orange Dream Garage 2021", "HTB49"),
+    "race number beside the collector number": ("Ferrari F40 Competizione #40 63/250", "JJJ31"),
+    "carded car that a pack also has": ("2026 Ferrari F40 Competizione", "JJJ31"),
+    "trim in the color of a recolor": ("2024 Custom Otto orange w/ white", "HTB49"),
     "copyright year with a chase claim": ("2025 Ford Mustang GTD STH", "JJM16"),
     "model year that the name lacks": ("1999 Nissan Skyline GT-R R34 red", "DHP63"),
     "model year repeated as release year": ("2020 Mainline 2020 Ram 1500 Rebel", "GHB31"),
@@ -35,6 +40,9 @@ AMBIGUOUS_CASES = {
     "adjacent year without confirmation": "2025 '82 Toyota Supra silver",
     "other color": "2026 '82 Toyota Supra green",
     "second color": "2026 Ford Mustang GTD blue and gray",
+    "colors of two recolors": "2024 Custom Otto orange white",
+    "three colors with a chase claim": "'87 Buick Regal GNX Treasure Hunt purple red gray",
+    "old copyright year with only a series": "2023 '87 Buick Regal GNX Nightspeed",
     "ZAMAC is not silver": "2026 '82 Toyota Supra ZAMAC",
     "other collector number": "2026 '82 Toyota Supra 12/250",
     "other number in the series": "'87 Buick Regal GNX Boulevard #12",
@@ -107,17 +115,6 @@ def test_longer_name_excludes_the_name_that_it_contains():
     classifier = TitleClassifier(build_catalog(castings, releases))
 
     assert classifier.classify_title("Hot Wheels 2020 Porsche 911 Rallye", "New").release is None
-
-
-def test_search_keyword_that_completes_another_name_is_no_second_car():
-    names = ("'94 Audi Avant RS2", "Audi Quattro")
-    castings = [build_casting(id=name, name=name) for name in names]
-    releases = [build_release(id=name, casting_id=name) for name in names]
-    classifier = TitleClassifier(build_catalog(castings, releases))
-
-    result = classifier.classify_title("Hot Wheels '94 Audi Avant RS2 red Quattro", "New")
-
-    assert result.release.id == "'94 Audi Avant RS2"
 
 
 def test_retired_release_is_not_a_candidate():

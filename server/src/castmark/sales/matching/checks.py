@@ -10,7 +10,12 @@ from castmark.sales.matching.claims import Claims
 from castmark.sales.matching.exclusions import mentions_pack
 from castmark.sales.matching.mentions import Mentions
 from castmark.sales.matching.series import KEY_PHRASES
-from castmark.sales.matching.vocabulary import GENERIC_WORDS, SERIES_STOP_WORDS, STORE_WORDS
+from castmark.sales.matching.vocabulary import (
+    GENERIC_WORDS,
+    SERIES_STOP_WORDS,
+    STORE_WORDS,
+    TRIM_COLOR_WORDS,
+)
 
 Evidence = Set[str] | None
 Check = Callable[[Claims, Candidate], Evidence]
@@ -22,12 +27,13 @@ MIN_COLLECTOR_NUMBER_TOTAL = 100
 MAX_SERIES_LENGTH = 20
 # A higher number is a toy number or the serial number of a limited edition.
 MAX_COLLECTOR_NUMBER = 1200
+# Cards of several consecutive years print the same copyright year.
+MAX_COPYRIGHT_AGE_YEARS = 3
 
 PRODUCT_LINE_WORDS = frozenset(
     {"id", "mainline", "premium", "realriders", "redline", "rlc", "spectraflame"}
 )
 FINISH_WORDS = frozenset({"dark", "light", "matte", "spectraflame"})
-TRIM_COLOR_WORDS = frozenset({"black", "chrome", "gold", "silver", "white"})
 
 
 def check_chase_claim(claims: Claims, candidate: Candidate) -> Evidence:
@@ -55,20 +61,22 @@ def check_toy_number(claims: Claims, candidate: Candidate) -> Evidence:
 
 
 def check_year(claims: Claims, candidate: Candidate) -> Evidence:
-    """Sellers often give the copyright year, so an adjacent year passes with a confirmation."""
+    """Sellers often give the copyright year, so a nearby year passes with a confirmation."""
     year = candidate.year
     if year in claims.release_years:
         return {str(year)}
     if not claims.release_years:
         return NO_WORDS
+    has_series = not candidate.series.phrases.isdisjoint(claims.words_by_series_phrase)
     if year - 1 in claims.release_years and (
-        claims.title.chase_claim
-        or candidate.is_redline
-        or candidate.series.phrases & claims.words_by_series_phrase.keys()
+        has_series or claims.title.chase_claim or candidate.is_redline
     ):
         return NO_WORDS
-    is_adjacent = not claims.release_years.isdisjoint((year - 1, year + 1))
-    return NO_WORDS if is_adjacent and _has_matching_number(claims, candidate) else None
+    is_earlier = not claims.release_years.isdisjoint(range(year - MAX_COPYRIGHT_AGE_YEARS, year))
+    if is_earlier and has_series and not candidate.is_redline and check_color(claims, candidate):
+        return NO_WORDS
+    is_nearby = is_earlier or year + 1 in claims.release_years
+    return NO_WORDS if is_nearby and _has_matching_number(claims, candidate) else None
 
 
 def check_fractions(claims: Claims, candidate: Candidate) -> Evidence:
@@ -97,7 +105,9 @@ def check_plain_numbers(claims: Claims, candidate: Candidate) -> Evidence:
     if number in hash_numbers:
         return claims.words & {f"{number}", f"{number:02}", f"{number:03}"}
     min_number = 0 if candidate.series.hash_number else MAX_SERIES_LENGTH
-    if any(min_number < other_number <= MAX_COLLECTOR_NUMBER for other_number in hash_numbers):
+    has_other_number = any(min_number < other <= MAX_COLLECTOR_NUMBER for other in hash_numbers)
+    # Beside a matching "63/250", "#40" is the race number on the car.
+    if has_other_number and not _has_collector_fraction(claims, candidate):
         return None
     return claims.words & {f"{number:03}"}
 
@@ -116,7 +126,7 @@ def check_color(claims: Claims, candidate: Candidate) -> Evidence:
         return NO_WORDS if is_unverifiable or not other_words else None
     is_identified = claims.title.chase_claim or candidate.toy_number_word in claims.words
     is_trim = other_words <= TRIM_COLOR_WORDS and "and" not in claims.words
-    if other_words and not is_trim and not is_identified:
+    if other_words and not is_trim and not (is_identified and len(other_words) == 1):
         return None
     # "Olive" fits every green release, and an olive one better.
     shades = matching_words & candidate.color.shade_words
@@ -129,7 +139,8 @@ def check_series(claims: Claims, candidate: Candidate) -> Evidence:
     mentions = claims.words_by_series_phrase
     if own_phrases := candidate.series.phrases.intersection(mentions):
         phrase_words = {word for phrase in own_phrases for word in mentions[phrase]}
-        return (phrase_words | (claims.words & candidate.series.words)) - SERIES_STOP_WORDS
+        extra_words = (claims.words & candidate.series.words) - GENERIC_WORDS
+        return (phrase_words | extra_words) - SERIES_STOP_WORDS
     other_words = claims.words - candidate.series.words - candidate.color.words - GENERIC_WORDS
     has_key_phrase = not KEY_PHRASES.isdisjoint(mentions)
     if not has_key_phrase and all(map(other_words.isdisjoint, mentions.values())):
@@ -179,6 +190,13 @@ def check_pack(claims: Claims, candidate: Candidate) -> Evidence:
 
 def _has_matching_number(claims: Claims, candidate: Candidate) -> bool:
     return bool(check_toy_number(claims, candidate) or check_fractions(claims, candidate))
+
+
+def _has_collector_fraction(claims: Claims, candidate: Candidate) -> bool:
+    return any(
+        number == candidate.collector_number and total >= MIN_COLLECTOR_NUMBER_TOTAL
+        for number, total in claims.title.fraction_by_word.values()
+    )
 
 
 def _is_confirmed(claims: Claims, candidate: Candidate) -> bool:

@@ -8,6 +8,7 @@ from castmark.sales.matching.conditions import classify_condition
 from castmark.sales.matching.exclusions import find_exclusion
 from castmark.sales.matching.mentions import MentionFinder
 from castmark.sales.matching.releases import ReleaseSelector
+from castmark.sales.matching.second_car import find_possible_second_names
 from castmark.sales.matching.title import parse_title
 from castmark.sales.rejections import RejectionReason
 from castmark.sales.schemas import Condition
@@ -39,10 +40,15 @@ class TitleClassifier:
             return Classification(None, None, rejection_reason)
         if not mentions.name_matches:
             return Classification(None, None, "unknown_release")
-        candidate = self._release_selector.select_candidate(mentions)
+        condition = classify_condition(mentions.title.text, marketplace_condition)
+        candidate = self._release_selector.select_candidate(mentions, condition == "carded")
         if candidate is None:
             return Classification(None, None, "ambiguous_release")
-        condition = classify_condition(mentions.title.text, marketplace_condition)
+        if any(
+            self._release_selector.has_related_release(match.name.casting_id, candidate)
+            for match in find_possible_second_names(mentions)
+        ):
+            return Classification(None, None, "lot")
         if condition == "carded" and candidate.is_pack_car:
             # A pack's car has no card of its own, so the listing may be the whole pack.
             condition = None

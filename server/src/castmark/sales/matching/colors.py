@@ -1,13 +1,13 @@
 """The color words of titles, and the ones that fit the color of a release."""
 
-from collections.abc import Iterable
+from collections.abc import Sequence
 from functools import lru_cache
 from typing import NamedTuple
 
 from castmark.catalog.colors import FAMILY_BY_COLOR_WORD, FAMILY_BY_SHADE_WORD
 from castmark.catalog.text import normalize_name
 from castmark.catalog.types import ColorFamily
-from castmark.sales.matching.vocabulary import COLORED_PART_WORDS
+from castmark.sales.matching.vocabulary import COLORED_PART_WORDS, TRIM_COLOR_WORDS
 
 # In a title, "mint" is a condition and "steel" a material.
 _FAMILY_BY_WORD = {
@@ -39,12 +39,13 @@ class Color(NamedTuple):
     shade_words: frozenset[str]
 
 
-def find_body_colors(word_pairs: Iterable[tuple[str, str]]) -> set[str]:
-    """Return the color words that do not precede a part, as in "black interior"."""
+def find_body_colors(word_pairs: Sequence[tuple[str, str]]) -> set[str]:
+    """Return the color words except those of a part: "red interior" and "with black"."""
     return {
         word
         for word, next_word in word_pairs
         if word in _FAMILY_BY_WORD and (next_word not in COLORED_PART_WORDS or word == "zamac")
+        if word not in TRIM_COLOR_WORDS or ("with", word) not in word_pairs
     }
 
 

@@ -7,8 +7,10 @@ from castmark.sales.schemas import Condition
 
 _PACKAGING = r"(?:the |its )?(?:original )?(?:card|package|packaging|blister|box)"
 _NEVER_OPENED_PATTERN = re.compile(
-    rf"\b(?:never|not) (?:been )?(?:opened|loose|played with|(?:removed from|out of) {_PACKAGING})"
+    rf"\b(?:never|not) (?:been )?(?:opened|loose|(?:removed from|out of) {_PACKAGING})"
 )
+# Sellers say this of loose and of carded cars.
+_NEVER_PLAYED_PATTERN = re.compile(r"\b(?:never|not) (?:been )?played with")
 _LOOSE_PATTERN = re.compile(
     r"\b(?:loo?se|opened|uncarded|decarded|unboxed|unpackaged|unpacked|unsealed|not carded|oob"
     rf"|played with|play ?worn|(?:no|without|out of|off|removed from|open) {_PACKAGING})\b"
@@ -26,7 +28,7 @@ _NEW_MARKETPLACE_CONDITIONS = {"new", "brand new", "new with box", "new with tag
 
 def classify_condition(text: str, marketplace_condition: str) -> Condition | None:
     """Return the condition that the tokenized title `text` states, or else the marketplace's."""
-    text = _NEVER_OPENED_PATTERN.sub("unopened", text)
+    text = _NEVER_OPENED_PATTERN.sub("unopened", _NEVER_PLAYED_PATTERN.sub("", text))
     text, loose_phrase_count = _LOOSE_PATTERN.subn("", text)
     is_carded = _CARDED_PATTERN.search(text)
     if loose_phrase_count:

@@ -12,10 +12,11 @@ from castmark.sales.rejections import RejectionReason
 # Replaces the words of casting and series names, so that "Custom Otto" and "BMW X3" match no rule.
 NAME_PLACEHOLDER = "_"
 # The rule words that are harmless within a series name, such as "Flying Customs".
-SERIES_NAME_WORDS = frozenset({"and", "cars", "colors", "custom", "customs", "digital", "trucks"})
+SERIES_NAME_WORDS = frozenset({"and", "cars", "colors", "custom", "customs", "digital"})
 
 _COUNT = r"(?:[2-9]|[1-9]\d\d?|two|three|four|five|six|seven|eight|nine|ten|twelve)"
 _ACCESSORY = r"(?:protectors?|clamshells?|cases?|stands?|wheels|tires|parts?)"
+_REGULAR_VERSION = r"(?:mainline|regulars?|regs?|basic|standard|normal|common|base model|nonchase)"
 
 
 def _compile_phrases(*patterns: str) -> re.Pattern[str]:
@@ -29,8 +30,8 @@ _UNSUPPORTED_PATTERN = _compile_phrases(
     r"jada|auto ?world|inno ?64|tarmac works|kaido house|pop race|bb?urago|kyosho|welly|ertl|lego",
     r"racing champions|mega (?:construx|bloks)|brick shop|alloy|scale\d\d|1of43",
     # Listings that offer a choice or a chance.
-    r"you (?:pick|select)|u ?pick|pick|choose|choice|select your|random|assorted",
-    r"possible|possibly|maybe|chance|unsearched|mystery (?:box|bag|pack)|grab bag",
+    r"you (?:pick|select)|u ?pick|pick|choose|choice|select (?:your|from)|singles|random|assorted",
+    r"possible|possibly|maybe|chance|unsearched|mystery (?:box|bag|pack)|grab bag|raffle|deposit",
     # Cars whose price is not that of the production release.
     r"errors?|defect\w*|mis ?(?:card|pack|print|match)\w*|wrong|missing|upside down|backwards",
     r"un ?spun|un ?rivet\w*|prototype|proto|pre ?production|test (?:shot|run)|fep",
@@ -46,7 +47,8 @@ _UNSUPPORTED_PATTERN = _compile_phrases(
 _CUSTOM_PATTERN = _compile_phrases(
     r"customs?|customi[sz]ed|kustom|wheel ?swap\w*|swap(?:s|ped)?|re ?paint(?:ed)?|hand ?painted",
     r"restored|restoration|resto|touch(?:ed)? ?ups?|re ?(?:sealed|carded|glued)|code (?:3|three)",
-    r"repro|reproduction|replica card|tribute|fake|bootleg|hand ?made|s?th (?:style|look|inspired)",
+    r"repro|reproduction|replica card|tribute|fake|bootleg|hand ?made",
+    r"s?th (?:style|look|inspired|replica)",
     r"modded|drilled|detailed|weathered|lowered|upgraded|3d printed|ooak|one of a kind|1of1",
 )
 _LOT_PATTERN = _compile_phrases(
@@ -54,17 +56,22 @@ _LOT_PATTERN = _compile_phrases(
     r"zamacs|supers|sths|variations|variants|versions|colors|colours|recolors|colorways",
     r"x ?\d\d?(?<![x ]1)|(?:[2-9]|[1-9]\d) ?x(?! \d )|hotwheels [2-9](?! fast| spoke| pack| car)",
     rf"(?:qty|quantity|all|plus|(?:case|box|pack|group|collection) of) ?{_COUNT}",
-    rf"{_COUNT} ?(?:different|total|count|ct|pcs?|pieces?|of them|for 1|(?:[a-z_]+ )?cars)",
-    r"(?:sealed|full|master|unopened) case(?! [a-q] )|two(?! tone| door)|three",
-    r"(?:and|plus|with) (?:the |a |its |\d )?(?:mainline|regular|reg|basic|bonus|extras?|more)",
+    rf"{_COUNT} ?(?:different|total|count|ct|pcs?|pieces?|units|items|of them|for 1)",
+    rf"{_COUNT} ?(?:[a-z_]+ )?(?:cars|vehicles)|[2-9] trucks|(?:and|plus) {_COUNT}(?! spoke)",
+    r"(?:sealed|full|master|unopened) case(?! [a-q] )|(?:long|short) (?:card )?and (?:long|short)",
+    r"(?<!tri )(?:two|three|four|five|six|ten)(?! tone| door| wheel| spoke)",
+    r"(?:and|plus|with) (?:the |a |\d )?(?:bonus|extras?|more)",
+    rf"(?:and|plus|with) (?:\w+ ){{0,2}}{_REGULAR_VERSION}(?! th| card| wear| ship)",
     r"(?:mainline|regular|reg) (?:and|plus) super|(?:and|plus|with) (?:the |a |\d )?s?th",
-    rf"(?<=^ )(?!\d\d){_COUNT}|complete(?! with)|includes|including|others?|(?<! [a-q] )case with",
+    rf"(?<=^ )(?!\d\d){_COUNT}|complete(?! with)|others?|(?<! [a-q] )case with",
+    r"(?:includes|including)(?! (?:a |free )?(?:protect|clamshell|case))",
     r"sth (?:\w+ )*regular|regular (?:\w+ )*sth|(?:free|bonus|extra) (?:car|mainline)",
 )
-# "(2)", "1-5" and "12 Hot Wheels".
+# "(2)", "1-5", "12 Hot Wheels", "2 Treasure Hunts" and "Treasure Hunt/Mainline".
 _COUNT_PATTERN = re.compile(
     r"[(\[*] ?(?:[2-9]|1\d) ?[)\]*]|(?<![\w-])1-(?:[2-9]|1\d)\b(?! ?days?)"
-    r"|^\W*(?<![#'’‘])(?:[2-9]|1\d)[ -]+(?:\d{4} )?hot ?wheels",
+    r"|^\W*(?<![#'’‘])(?:[2-9]|1\d)[ -]+(?:\d{4} )?hot ?wheels"
+    r"| (?<!of )[2-9] (?:super )?treasure hunts|(?:hunt|sth) ?/ ?main ?line",
     re.IGNORECASE,
 )
 _ORIGIN_PATTERN = _compile_phrases(r"from (?:\w+ ){0,5}(?:set|case)")

@@ -25,7 +25,7 @@ class Mentions(NamedTuple):
     words_by_series_phrase: dict[str, Sequence[str]]
     # The union of the values of `words_by_series_phrase`.
     series_words: set[str]
-    # Those of a large series, or of a series of the best casting. "Twin Mill" is also a series.
+    # Those of a large series, or of a casting with the best name. "Twin Mill" is also a series.
     likely_series_words: set[str]
     toy_number_words: set[str]
 
@@ -63,7 +63,7 @@ class MentionFinder:
         likely_series_words = {
             word
             for phrase, words in words_by_series_phrase.items()
-            if matches and self._is_likely_series(phrase, matches[0])
+            if self._is_likely_series(phrase, matches)
             for word in words
         }
         return Mentions(
@@ -75,10 +75,12 @@ class MentionFinder:
             toy_number_words,
         )
 
-    def _is_likely_series(self, phrase: str, best_match: NameMatch) -> bool:
+    def _is_likely_series(self, phrase: str, matches: list[NameMatch]) -> bool:
         casting_ids = self._casting_ids_by_series_phrase[phrase]
-        is_large = len(casting_ids) >= MIN_LARGE_SERIES_CASTING_COUNT
-        return is_large or best_match.name.casting_id in casting_ids
+        return len(casting_ids) >= MIN_LARGE_SERIES_CASTING_COUNT or any(
+            match.name.casting_id in casting_ids and match.title_words == matches[0].title_words
+            for match in matches
+        )
 
     def _match_numbered_castings(
         self, title: Title, toy_number_words: set[str], matches: list[NameMatch]

@@ -5,7 +5,7 @@ from typing import NamedTuple
 
 from castmark.catalog.grouping import group_by
 from castmark.sales.matching.candidate import Candidate
-from castmark.sales.matching.checks import Check, select_checks
+from castmark.sales.matching.checks import MAX_COPYRIGHT_AGE_YEARS, Check, select_checks
 from castmark.sales.matching.claims import Claims, build_claims
 from castmark.sales.matching.mentions import Mentions
 from castmark.sales.matching.name_index import NameMatch
@@ -29,20 +29,22 @@ class _Fit(NamedTuple):
 class ReleaseSelector:
     def __init__(self, candidates: Sequence[Candidate]) -> None:
         self._candidates_by_casting_id = group_by(candidates, lambda item: item.release.casting_id)
-        self._candidates_by_year_by_casting_id = {
-            casting_id: group_by(group, lambda item: item.year)
-            for casting_id, group in self._candidates_by_casting_id.items()
-        }
 
-    def select_candidate(self, mentions: Mentions) -> Candidate | None:
+    def select_candidate(self, mentions: Mentions, is_carded: bool) -> Candidate | None:
         """Return the release that explains every title word that any other explains, and more."""
         fits = list(self._iterate_fits(mentions))
-        if not fits:
+        best_fit = _find_unique_fit(_remove_pack_cars(fits) if is_carded else fits)
+        if best_fit is None or not _has_enough_evidence(best_fit):
             return None
-        *other_fits, best_fit = sorted(fits, key=lambda fit: len(fit.collect_explained_words()))
-        best_words = best_fit.collect_explained_words()
-        is_unique = all(fit.collect_explained_words() < best_words for fit in other_fits)
-        return best_fit.candidate if is_unique and _has_enough_evidence(best_fit) else None
+        return None if self._has_recolor_fit(mentions, best_fit) else best_fit.candidate
+
+    def has_related_release(self, casting_id: str, candidate: Candidate) -> bool:
+        """Return whether another casting has a release that sellers bundle with `candidate`."""
+        return casting_id != candidate.release.casting_id and any(
+            other.release.line == candidate.release.line
+            and (candidate.chase_kind or abs(other.year - candidate.year) <= 1)
+            for other in self._candidates_by_casting_id[casting_id]
+        )
 
     def _iterate_fits(self, mentions: Mentions) -> Iterator[_Fit]:
         """Yield the fits whose name, year and series explain the title's best casting name."""
@@ -61,14 +63,48 @@ class ReleaseSelector:
                 if evidence is not None and remaining_words - evidence <= {str(candidate.year - 1)}:
                     yield _Fit(candidate, claims, evidence)
 
+    def _has_recolor_fit(self, mentions: Mentions, fit: _Fit) -> bool:
+        """Return whether the title's second color, as in "orange white", fits another release."""
+        color = fit.candidate.color
+        other_color_words = fit.claims.color_words - color.matching_words - color.similar_words
+        if not other_color_words or "zamac" in fit.claims.color_words:
+            return False
+        claims = fit.claims._replace(color_words=other_color_words)
+        checks = select_checks(mentions)
+        required_words = (fit.evidence & claims.words) - color.matching_words
+        return any(
+            (_collect_evidence(checks, claims, candidate) or set()) > required_words
+            for candidate in self._get_candidates(claims)
+        )
+
     def _get_candidates(self, claims: Claims) -> list[Candidate]:
-        """Return the casting's releases, limited to those within a year of any claimed year."""
-        casting_id = claims.name_match.name.casting_id
+        """Return the casting's releases, limited to the years that `check_year` can accept."""
+        candidates = self._candidates_by_casting_id[claims.name_match.name.casting_id]
         if not claims.release_years:
-            return self._candidates_by_casting_id[casting_id]
-        candidates_by_year = self._candidates_by_year_by_casting_id[casting_id]
-        years = {year + offset for year in claims.release_years for offset in (-1, 0, 1)}
-        return [candidate for year in years for candidate in candidates_by_year.get(year, ())]
+            return candidates
+        first_year = min(claims.release_years) - 1
+        last_year = max(claims.release_years) + MAX_COPYRIGHT_AGE_YEARS
+        return [candidate for candidate in candidates if first_year <= candidate.year <= last_year]
+
+
+def _remove_pack_cars(fits: list[_Fit]) -> list[_Fit]:
+    """Remove each pack car, which has no card, unless it explains more than the other fits do."""
+    carded_words = [fit.collect_explained_words() for fit in fits if not fit.candidate.is_pack_car]
+    return [
+        fit
+        for fit in fits
+        if not fit.candidate.is_pack_car
+        or not any(map(fit.collect_explained_words().issubset, carded_words))
+    ]
+
+
+def _find_unique_fit(fits: list[_Fit]) -> _Fit | None:
+    if not fits:
+        return None
+    *other_fits, best_fit = sorted(fits, key=lambda fit: len(fit.collect_explained_words()))
+    best_words = best_fit.collect_explained_words()
+    is_unique = all(fit.collect_explained_words() < best_words for fit in other_fits)
+    return best_fit if is_unique else None
 
 
 def _is_alternative_name(match: NameMatch, best_words: set[str], series_words: set[str]) -> bool:

@@ -5,7 +5,12 @@ import re
 from castmark.sales.matching.mentions import Mentions
 from castmark.sales.matching.name_index import NameMatch
 from castmark.sales.matching.title import Title
-from castmark.sales.matching.vocabulary import DESCRIPTIVE_WORDS, GENERIC_WORDS, GROUP_BY_MAKE
+from castmark.sales.matching.vocabulary import (
+    DESCRIPTIVE_WORDS,
+    GENERIC_WORDS,
+    GROUP_BY_MAKE,
+    MINOR_WORDS,
+)
 from castmark.sales.matching.words import split_words
 
 _MODEL_YEAR_PATTERN = re.compile(r"['’‘](\d\d) (?!hot ?wheels)", re.IGNORECASE)
@@ -34,6 +39,34 @@ def has_second_car(mentions: Mentions) -> bool:
     )
 
 
+def find_possible_second_names(mentions: Mentions) -> list[NameMatch]:
+    """Return the other whole names in the title. One such as "Demon" can also be a keyword."""
+    if _has_one_number(mentions):
+        return []
+    best_match, *other_matches = mentions.name_matches
+    used_words = {word for word in best_match.title_words if mentions.title.words.count(word) == 1}
+    return [
+        match
+        for match in other_matches
+        if _is_independent_name(match, used_words, mentions.likely_series_words)
+    ]
+
+
+def _is_independent_name(match: NameMatch, used_words: set[str], series_words: set[str]) -> bool:
+    """Accept "Humvee" and "SF90 Stradale", but not a "Quattro" that lacks its own "Audi"."""
+    own_words = match.title_words - used_words
+    if not own_words - series_words - DESCRIPTIVE_WORDS - MINOR_WORDS:
+        return False
+    if not match.missing_words and own_words == match.title_words:
+        return True
+    return len(own_words) > 1 and match.name.distinctive_words <= own_words
+
+
+def _has_one_number(mentions: Mentions) -> bool:
+    """A lot seldom has the collector number or the toy number of exactly one car."""
+    return len(mentions.title.fraction_by_word) == 1 or bool(mentions.toy_number_words)
+
+
 def _has_second_number(mentions: Mentions) -> bool:
     text = mentions.title.original_text
     return (
@@ -58,8 +91,7 @@ def _is_second_name(match: NameMatch, mentions: Mentions) -> bool:
     is_whole_model = match.missing_words.isdisjoint(match.name.distinctive_words)
     if is_whole_model and _is_other_list_item(match, best_match, title):
         return True
-    # A lot seldom has the collector number or the toy number of exactly one car.
-    if len(title.fraction_by_word) == 1 or mentions.toy_number_words:
+    if _has_one_number(mentions):
         return False
     own_makes = best_match.name.make_groups
     has_other_make = own_makes and not match.name.make_groups <= own_makes

@@ -33,7 +33,7 @@ GENERIC_WORDS = (
     parse_words("""
         all american anniversary auto base basic beautiful best blister body box brand buy car card
         carded cars case cast casting chase classic clean collectible collector collectors color
-        combined condition coupe custom cute dark die diecast drag edition excellent factory fast
+        combined condition coupe custom cute dark dc die diecast drag edition excellent factory fast
         find first flame flames free from general gift good great hard hong hot htf interior
         international japan jdm kids kong light limited line logo long loose made malaysia matte
         mattel metal metallic mint moc model muscle near new nice nip nm no not offer old only open
@@ -59,10 +59,12 @@ DESCRIPTIVE_WORDS = parse_words("""
     van wagon
 """)
 
+TRIM_COLOR_WORDS = parse_words("black chrome gold silver white")
+
 # A color before one of these words is not the color of the body.
 COLORED_PART_WORDS = parse_words("""
     accents base card cards chassis circle decals edition engine fenders flame flames glass graphics
-    hood hubs int interior label lettering letters logo realriders rim rims roof seat seats spoiler
-    spoke spokes stripe stripes tampo tampos tint tires top trim wall walls wheel wheels window
-    windows windshield wing
+    hood hubs int interior label lettering letters logo realriders rim rims roof seat seats spoke
+    spokes stripe stripes tampo tampos tint tires top trim wall walls wheel wheels window windows
+    windshield wing
 """)
