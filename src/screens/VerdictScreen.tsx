@@ -12,13 +12,12 @@ import { StackScreen } from '../components/common/StackScreen';
 import { PriceRanges } from '../components/prices/PriceRanges';
 import { ReleaseLoader } from '../components/release/ReleaseLoader';
 import { ChaseStatus } from '../components/verdict/ChaseStatus';
+import { PricesHeader } from '../components/verdict/PricesHeader';
 import { RecentSales } from '../components/verdict/RecentSales';
 import { ReleaseDetails } from '../components/verdict/ReleaseDetails';
-import { SuperPriceNotice } from '../components/verdict/SuperPriceNotice';
 import { useHeroScroll } from '../components/verdict/useHeroScroll';
 import { VerdictHero } from '../components/verdict/VerdictHero';
 import type { Release } from '../domain/catalog';
-import { SALES_WINDOW_DAYS } from '../domain/prices';
 import type { StackRouteProps } from '../navigation/routes';
 
 export function VerdictScreen({
@@ -45,11 +44,7 @@ function Verdict({ release }: { release: Release }): ReactElement {
       <ScrollContent onScroll={hero.onScroll}>
         <VerdictHero release={release} onLayout={hero.onHeroLayout} />
         <ChaseStatus release={release} />
-        <SectionHeader
-          title="Sold prices"
-          detail={`Last ${SALES_WINDOW_DAYS} days`}
-        />
-        <SuperPriceNotice release={release} />
+        <PricesHeader release={release} />
         <PriceRanges releaseId={releaseId} />
         <RecentSales releaseId={releaseId} />
         <SectionHeader title="About this release" />

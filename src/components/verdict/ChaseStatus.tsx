@@ -1,25 +1,58 @@
+import type { LucideIcon } from 'lucide-react-native';
 import Flame from 'lucide-react-native/icons/flame';
-import type { ComponentProps, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../../constants/theme';
+import {
+  applyOpacity,
+  colors,
+  radii,
+  spacing,
+  type ColorName,
+} from '../../constants/theme';
 import type { Release } from '../../domain/catalog';
 import { isListIncomplete } from '../../domain/chaseLists';
+import { isOnSuperList } from '../../domain/superCheck';
 import { useChaseReleases } from '../../hooks/useReleases';
-import { ListCard } from '../common/ListCard';
-import { ListRow } from '../common/ListRow';
+import { AppText } from '../common/AppText';
 import { ANSWER_ICONS } from '../superCheck/resultText';
 import { SuperStatusCard } from '../superCheck/SuperStatusCard';
 
-/** The Treasure Hunt status and the Super status of `release`. */
+interface TreasureHuntStatus {
+  title: string;
+  detail?: string;
+  icon: LucideIcon;
+  iconColor: ColorName;
+}
+
+/**
+ * The Super status of `release`, below a header with its Treasure Hunt status.
+ * A release on the Super list has no header, because its badge states that list.
+ */
 export function ChaseStatus({ release }: { release: Release }): ReactElement {
   const { data: chaseReleases = [] } = useChaseReleases(release.year);
+  if (isOnSuperList(release)) {
+    return <SuperStatusCard release={release} />;
+  }
+
   const entries = chaseReleases.filter(entry => entry.chaseKind === 'TH');
+  const status = describeStatus(release, entries.length);
+  const color = colors[status.iconColor];
   return (
-    <View style={styles.cards}>
-      <ListCard>
-        <ListRow {...describeStatus(release, entries.length)} />
-      </ListCard>
+    <View
+      style={[styles.group, { backgroundColor: applyOpacity(color, 0.14) }]}
+    >
+      <View accessible style={styles.header}>
+        <status.icon size={18} color={color} />
+        <View style={styles.text}>
+          <AppText variant="captionStrong">{status.title}</AppText>
+          {status.detail !== undefined && (
+            <AppText variant="caption" color={status.iconColor}>
+              {status.detail}
+            </AppText>
+          )}
+        </View>
+      </View>
       <SuperStatusCard release={release} />
     </View>
   );
@@ -28,26 +61,19 @@ export function ChaseStatus({ release }: { release: Release }): ReactElement {
 function describeStatus(
   { chaseKind, year }: Release,
   listEntryCount: number,
-): ComponentProps<typeof ListRow> {
+): TreasureHuntStatus {
   if (chaseKind === 'TH') {
     return {
       title: 'Treasure Hunt: yes',
-      description: `On the ${year} Treasure Hunt list.`,
+      detail: `${year} list`,
       icon: Flame,
       iconColor: 'treasureHunt',
-    };
-  }
-  if (chaseKind === 'STH') {
-    return {
-      title: 'Treasure Hunt: Super list',
-      icon: Flame,
-      iconColor: 'superTreasureHunt',
     };
   }
   if (isListIncomplete(year, listEntryCount, new Date().getFullYear())) {
     return {
       title: 'Treasure Hunt: not so far',
-      description: `The ${year} list is still being announced.`,
+      detail: `${year} list isn't final`,
       ...ANSWER_ICONS.no,
     };
   }
@@ -55,5 +81,20 @@ function describeStatus(
 }
 
 const styles = StyleSheet.create({
-  cards: { gap: spacing.sm },
+  group: { borderRadius: radii.card },
+  // Aligns the icon and the text with those of the `ListRow` below.
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 14,
+    paddingHorizontal: 17,
+    paddingVertical: spacing.sm,
+  },
+  text: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
 });

@@ -13,12 +13,12 @@ import { ReleaseImage } from '../release/ReleaseImage';
 
 /** A name longer than `maxDisplayLength` would take three lines of display text. */
 const LAYOUTS = {
-  regular: { artworkHeight: 128, photoHeight: 176, maxDisplayLength: 34 },
-  compact: { artworkHeight: 88, photoHeight: 124, maxDisplayLength: 17 },
+  regular: { artworkHeight: 112, photoHeight: 144, maxDisplayLength: 34 },
+  compact: { artworkHeight: 76, photoHeight: 100, maxDisplayLength: 17 },
 };
 
 /** The shape of the frame that the artwork and its margin fill. */
-const ARTWORK_ASPECT_RATIO = 2.6;
+const ARTWORK_ASPECT_RATIO = 2.8;
 
 interface VerdictHeroProps extends Pick<ViewProps, 'onLayout'> {
   release: Release;

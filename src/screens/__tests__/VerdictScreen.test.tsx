@@ -7,7 +7,7 @@ import type { Answers } from '../../domain/superCheck';
 import { prepareDatabase } from '../../services/database/prepareDatabase';
 import { saveSuperCheck } from '../../services/database/superCheckRepository';
 
-const SUPER_PRICE_NOTICE = "These prices are the Super's";
+const SUPER_CAVEAT_PATTERN = /^For a Super/;
 
 function renderVerdict(
   releaseId: string,
@@ -55,12 +55,18 @@ describe('chase status', () => {
   test.each([
     ['HKG87', 'Treasure Hunt: no', 'Super: no'],
     ['13351', 'Treasure Hunt: yes', 'Super: no'],
-    ['HKL08', 'Treasure Hunt: Super list', "Super: can't tell yet"],
   ])('of %s is "%s" and "%s"', async (releaseId, huntStatus, superStatus) => {
     await renderVerdict(releaseId);
 
     expect(screen.getByText(huntStatus)).toBeOnTheScreen();
     expect(screen.getByText(superStatus)).toBeOnTheScreen();
+  });
+
+  test('of a release on the Super list is "Super list" and "can\'t tell yet"', async () => {
+    await renderVerdict('HKL08');
+
+    expect(screen.getByText('Super list')).toBeOnTheScreen();
+    expect(screen.getByText("Super: can't tell yet")).toBeOnTheScreen();
   });
 
   test("is provisional while the year's list is incomplete", async () => {
@@ -72,18 +78,20 @@ describe('chase status', () => {
   });
 });
 
-describe("the notice that the prices are the Super's", () => {
+describe("the caveat that the prices are the Super's", () => {
   test('appears before a Super Check', async () => {
     await renderVerdict('HKL08');
 
-    expect(screen.getByText(SUPER_PRICE_NOTICE)).toBeOnTheScreen();
+    expect(
+      screen.getByText("For a Super. Yours isn't confirmed yet."),
+    ).toBeOnTheScreen();
   });
 
   test('stays after a check with the result no', async () => {
     await renderCheckedSuper({ paint: 'yes', tires: 'no' });
 
     expect(
-      screen.getByText("The car you checked isn't one."),
+      screen.getByText("For a Super. The car you checked isn't one."),
     ).toBeOnTheScreen();
   });
 
@@ -91,19 +99,19 @@ describe("the notice that the prices are the Super's", () => {
     await renderCheckedSuper({ paint: 'yes', tires: 'yes' });
 
     expect(screen.getByText('Super: yes')).toBeOnTheScreen();
-    expect(screen.queryByText(SUPER_PRICE_NOTICE)).not.toBeOnTheScreen();
+    expect(screen.queryByText(SUPER_CAVEAT_PATTERN)).not.toBeOnTheScreen();
   });
 
   test('is absent for a regular release', async () => {
     await renderVerdict('HKG87');
 
-    expect(screen.queryByText(SUPER_PRICE_NOTICE)).not.toBeOnTheScreen();
+    expect(screen.queryByText(SUPER_CAVEAT_PATTERN)).not.toBeOnTheScreen();
   });
 
   test('is absent when there are no prices', async () => {
     await renderVerdict('HKL08', { scenario: { network: 'offline' } });
 
-    expect(screen.queryByText(SUPER_PRICE_NOTICE)).not.toBeOnTheScreen();
+    expect(screen.queryByText(SUPER_CAVEAT_PATTERN)).not.toBeOnTheScreen();
   });
 });
 
