@@ -54,7 +54,7 @@ test('history with a gap and wide amounts', async ({ page }) => {
     }),
   );
   await openReleaseScreen(page, 'History', 'FYG10', { tier: 'pro' });
-  await scrollToText(page, 'Median price');
+  await scrollToText(page, 'Sold in');
   await captureScreen(page, 'history-wide');
   await pressControl(page, 'Previous month');
   await captureScreen(page, 'history-gap');

@@ -6,6 +6,7 @@ import { parseISO } from 'date-fns/parseISO';
 import {
   computeMedianCents,
   listConvertedCents,
+  MIN_SALE_COUNT,
   type Comp,
   type CompGroup,
   type PriceSummary,
@@ -52,10 +53,15 @@ export function buildPriceHistory({
 }
 
 /** Returns every median of `history`, of both conditions. */
-export function listMedianCents({ months }: PriceHistory): number[] {
+export function listMedians({ months }: PriceHistory): MonthlyMedian[] {
   return months.flatMap(({ medians }) =>
-    CONDITIONS.flatMap(condition => medians[condition]?.medianCents ?? []),
+    CONDITIONS.flatMap(condition => medians[condition] ?? []),
   );
+}
+
+/** Tells whether a median is computed from fewer sales than a range requires. */
+export function isSmallSample({ saleCount }: MonthlyMedian): boolean {
+  return saleCount < MIN_SALE_COUNT;
 }
 
 /**

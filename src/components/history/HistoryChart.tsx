@@ -79,7 +79,9 @@ function describeMonth(
     }
     const price = formatMoney(median.medianCents, currency);
     const sales = formatCount(median.saleCount, 'sale');
-    return `${condition} median ${price} from ${sales}`;
+    return median.saleCount === 1
+      ? `only 1 ${condition} sale at ${price}`
+      : `${condition} median ${price} from ${sales}`;
   });
   return `${formatMonth(month)}: ${descriptions.join(', ')}`;
 }

@@ -3,8 +3,13 @@ import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../constants/theme';
 import { formatMonth } from '../../domain/dates';
-import { buildPriceHistory } from '../../domain/priceHistory';
-import type { PriceSummary } from '../../domain/prices';
+import {
+  buildPriceHistory,
+  isSmallSample,
+  listMedians,
+  type PriceHistory,
+} from '../../domain/priceHistory';
+import { MIN_SALE_COUNT, type PriceSummary } from '../../domain/prices';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { SectionHeader } from '../common/SectionHeader';
@@ -47,11 +52,9 @@ export function HistoryContent({
         />
         <MonthMedians medians={medians} history={history} />
         <HistoryChart history={history} {...selection} />
-        {months.length === 1 && (
-          <AppText variant="caption" color="textSecondary">
-            Only one month has sales, so there's no trend yet.
-          </AppText>
-        )}
+        <AppText variant="caption" color="textSecondary">
+          {describeChart(history)}
+        </AppText>
       </Card>
       <ConversionNote groups={[history]} />
       <SectionHeader
@@ -60,6 +63,15 @@ export function HistoryContent({
       />
     </SaleList>
   );
+}
+
+function describeChart(history: PriceHistory): string {
+  if (history.months.length === 1) {
+    return "Only one month has sales, so there's no trend yet.";
+  }
+  return listMedians(history).some(isSmallSample)
+    ? `Hollow points have fewer than ${MIN_SALE_COUNT} sales.`
+    : "Each point is that month's median.";
 }
 
 const styles = StyleSheet.create({

@@ -5,16 +5,21 @@ import Svg from 'react-native-svg';
 import { spacing, typography } from '../../constants/theme';
 import { formatMoney } from '../../domain/money';
 import {
-  listMedianCents,
+  isSmallSample,
+  listMedians,
   type HistoryMonth,
+  type MonthlyMedian,
   type PriceHistory,
 } from '../../domain/priceHistory';
 import { CONDITIONS } from '../../domain/sale';
-import { formatCount, joinParts } from '../../domain/text';
+import { formatCount } from '../../domain/text';
 import { AppText } from '../common/AppText';
 import { CONDITION_COLORS, CONDITION_LABELS } from '../prices/conditions';
 import { getFontScale, GLYPH_WIDTH_RATIO } from '../prices/textMetrics';
 import { MARKER_SIZE, SeriesMarker } from './SeriesMarker';
+
+/** The width of "Median of 99 sales" at a font scale of 1. */
+const CAPTION_WIDTH = 120;
 
 interface MonthMediansProps {
   medians: HistoryMonth['medians'];
@@ -27,7 +32,7 @@ export function MonthMedians({
   history,
 }: MonthMediansProps): ReactElement {
   // The same width for every month, so that a selection never moves the chart.
-  const flexBasis = computeMaxMedianWidth(history);
+  const flexBasis = computeColumnWidth(history);
   return (
     <View style={styles.row}>
       {CONDITIONS.map(condition => {
@@ -38,31 +43,28 @@ export function MonthMedians({
             accessible
             style={[styles.median, { flexBasis }]}
           >
+            <View style={styles.legend}>
+              <Svg aria-hidden width={MARKER_SIZE} height={MARKER_SIZE}>
+                <SeriesMarker
+                  condition={condition}
+                  isHollow={!median || isSmallSample(median)}
+                  x={MARKER_SIZE / 2}
+                  y={MARKER_SIZE / 2}
+                />
+              </Svg>
+              <AppText variant="label" color={CONDITION_COLORS[condition]}>
+                {CONDITION_LABELS[condition]}
+              </AppText>
+            </View>
             <AppText
               variant="price"
               color={median ? 'textPrimary' : 'textSecondary'}
             >
               {median ? formatMoney(median.medianCents, history.currency) : '–'}
             </AppText>
-            <View style={styles.legend}>
-              <Svg aria-hidden width={MARKER_SIZE} height={MARKER_SIZE}>
-                <SeriesMarker
-                  condition={condition}
-                  x={MARKER_SIZE / 2}
-                  y={MARKER_SIZE / 2}
-                />
-              </Svg>
-              <AppText
-                variant="caption"
-                color={CONDITION_COLORS[condition]}
-                style={styles.legendText}
-              >
-                {joinParts([
-                  CONDITION_LABELS[condition],
-                  formatCount(median?.saleCount ?? 0, 'sale'),
-                ])}
-              </AppText>
-            </View>
+            <AppText variant="caption" color="textSecondary">
+              {describeSample(median)}
+            </AppText>
           </View>
         );
       })}
@@ -70,16 +72,25 @@ export function MonthMedians({
   );
 }
 
-function computeMaxMedianWidth(history: PriceHistory): number {
-  const maxCents = Math.max(...listMedianCents(history));
-  const characterCount = formatMoney(maxCents, history.currency).length;
-  const fontSize = typography.price.fontSize * getFontScale();
-  return characterCount * fontSize * GLYPH_WIDTH_RATIO;
+function describeSample(median: MonthlyMedian | null): string {
+  if (!median) {
+    return 'No sales';
+  }
+  return median.saleCount === 1
+    ? 'Only 1 sale'
+    : `Median of ${formatCount(median.saleCount, 'sale')}`;
+}
+
+function computeColumnWidth(history: PriceHistory): number {
+  const amounts = listMedians(history).map(median => median.medianCents);
+  const longestAmount = formatMoney(Math.max(...amounts), history.currency);
+  const amountWidth =
+    longestAmount.length * typography.price.fontSize * GLYPH_WIDTH_RATIO;
+  return Math.max(amountWidth, CAPTION_WIDTH) * getFontScale();
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.sm },
   median: { flexGrow: 1, minWidth: '50%' },
   legend: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  legendText: { flexShrink: 1 },
 });

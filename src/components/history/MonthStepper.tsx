@@ -38,7 +38,7 @@ export function MonthStepper({
     <View style={styles.row}>
       <View accessible style={styles.title}>
         <AppText variant="label" color="textSecondary">
-          Median price
+          Sold in
         </AppText>
         <AppText variant="heading">{formatMonth(selectedMonth)}</AppText>
       </View>

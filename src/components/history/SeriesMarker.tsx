@@ -11,17 +11,20 @@ export const MARKER_SIZE = 14;
 
 interface SeriesMarkerProps extends Point {
   condition: Condition;
+  isHollow: boolean;
 }
 
 /** A circle for carded and a diamond for loose, so that color is not the only cue. */
 export function SeriesMarker({
   condition,
+  isHollow,
   x,
   y,
 }: SeriesMarkerProps): ReactElement {
+  const color = colors[CONDITION_COLORS[condition]];
   const paint = {
-    fill: colors.surface,
-    stroke: colors[CONDITION_COLORS[condition]],
+    fill: isHollow ? colors.surface : color,
+    stroke: color,
     strokeWidth: 2,
   };
   return condition === 'carded' ? (

@@ -3,7 +3,11 @@ import { line } from 'd3-shape';
 
 import type { Point } from '../../domain/geometry';
 import { createUniformFormatter } from '../../domain/money';
-import { listMedianCents, type PriceHistory } from '../../domain/priceHistory';
+import {
+  isSmallSample,
+  listMedians,
+  type PriceHistory,
+} from '../../domain/priceHistory';
 import { CONDITIONS, type Condition } from '../../domain/sale';
 import { GLYPH_WIDTH_RATIO } from '../prices/textMetrics';
 
@@ -20,11 +24,15 @@ const TARGET_TICK_COUNT = 4;
 /** Extends the price axis beyond the medians, so that a single one has an axis. */
 const DOMAIN_MARGIN_RATIO = 0.05;
 
+interface SeriesPoint extends Point {
+  isHollow: boolean;
+}
+
 interface SeriesLayout {
   condition: Condition;
   /** An SVG path that is interrupted at each month without sales. */
   path: string;
-  points: Point[];
+  points: SeriesPoint[];
 }
 
 export interface ChartLayout {
@@ -39,7 +47,7 @@ export function computeChartLayout(
   width: number,
 ): ChartLayout {
   const { months, currency } = history;
-  const amounts = listMedianCents(history);
+  const amounts = listMedians(history).map(median => median.medianCents);
   const priceScale = scaleLinear(
     [
       Math.min(...amounts) * (1 - DOMAIN_MARGIN_RATIO),
@@ -61,8 +69,13 @@ export function computeChartLayout(
   const series = CONDITIONS.map(condition => {
     const monthPoints = months.map(({ medians }, index) => {
       const median = medians[condition];
-      const x = axisWidth + (index + 0.5) * columnWidth;
-      return median && { x, y: priceScale(median.medianCents) };
+      return (
+        median && {
+          x: axisWidth + (index + 0.5) * columnWidth,
+          y: priceScale(median.medianCents),
+          isHollow: isSmallSample(median),
+        }
+      );
     });
     return buildSeries(condition, monthPoints);
   });
@@ -71,7 +84,7 @@ export function computeChartLayout(
 
 function buildSeries(
   condition: Condition,
-  monthPoints: (Point | null)[],
+  monthPoints: (SeriesPoint | null)[],
 ): SeriesLayout {
   const buildPath = line<Point | null>()
     .defined(point => point !== null)

@@ -47,3 +47,15 @@ test('draws a median at the height of its tick', () => {
     ticks.find(tick => tick.label === '$50')!.y,
   );
 });
+
+test('makes the point of a month with fewer than 3 sales hollow', () => {
+  const { series } = computeLayout({
+    '2026-11-01': 100,
+    '2026-11-02': 200,
+    '2026-12-01': 100,
+    '2026-12-02': 200,
+    '2026-12-03': 300,
+  });
+
+  expect(series[0]?.points.map(point => point.isHollow)).toEqual([true, false]);
+});
