@@ -45,6 +45,7 @@ export function usePrices(releaseId: string): Prices {
     },
     networkMode: 'online',
     staleTime: PRICES_STALE_TIME_MS,
+    gcTime: PRICES_STALE_TIME_MS,
   });
 
   // The garage also writes the cache, so either source can be the newer one.
