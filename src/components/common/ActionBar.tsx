@@ -1,9 +1,12 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
 import { useIsCompact } from '../../hooks/useIsCompact';
 import { Button, type ButtonProps } from './Button';
+
+/** Above this text scale, an icon would force a one-word label to break. */
+const MAX_ICON_FONT_SCALE = 1.2;
 
 interface ActionBarProps {
   actions: ButtonProps[];
@@ -11,7 +14,9 @@ interface ActionBarProps {
 
 /** Equally wide buttons below a screen's scrolling content. */
 export function ActionBar({ actions }: ActionBarProps): ReactElement {
-  const hasRoomForIcons = !useIsCompact() || actions.length === 1;
+  const isLabelWidthLimited =
+    useIsCompact() || PixelRatio.getFontScale() > MAX_ICON_FONT_SCALE;
+  const hasRoomForIcons = !isLabelWidthLimited || actions.length === 1;
   return (
     <View style={styles.bar}>
       {actions.map(action => (
@@ -33,5 +38,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.screen,
     paddingVertical: 10,
   },
-  button: { flex: 1, paddingHorizontal: spacing.sm },
+  button: { flex: 1, paddingHorizontal: spacing.xs },
 });
