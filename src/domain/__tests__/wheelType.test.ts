@@ -9,6 +9,7 @@ test.each([
   ['ORRR8DOT', 'Real Riders, off-road 8-dot'],
   ['5SP', '5-spoke'],
   ['RL', 'Redline'],
+  ['WWBW', 'Whitewall basic wheel'],
   ['Micro5SP', 'Micro 5-spoke'],
   ['5SP or OH5', '5-spoke or open-hole 5-spoke'],
   ['RRA & RRE', 'Real Riders, aero & Real Riders, exotic'],
