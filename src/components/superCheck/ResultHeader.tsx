@@ -30,21 +30,22 @@ export function ResultHeader({
 }: ResultHeaderProps): ReactElement {
   const isCompact = useIsCompact();
   const isSuper = result === 'yes';
-  const [imageSize, setImageSize] = useState(ARTWORK_SIZE);
+  const [photoSize, setPhotoSize] = useState<Size>();
+  const imageSize = photoSize ?? ARTWORK_SIZE;
   const layout = isCompact ? 'compact' : 'regular';
   const height = IMAGE_HEIGHTS[isSuper ? 'super' : layout];
   const width = (height * imageSize.width) / imageSize.height;
 
   return (
     <FadeInView style={styles.header}>
-      <View>
+      <View style={photoSize && styles.photo}>
+        {isSuper && <Sparkles />}
         <ReleaseImage
           isTransparent
           release={release}
-          onPhotoLoad={setImageSize}
+          onPhotoLoad={setPhotoSize}
           style={{ width, height }}
         />
-        {isSuper && <Sparkles />}
       </View>
       <AppText variant="display" role="heading" align="center">
         {RESULT_TITLES[result]}
@@ -58,4 +59,5 @@ export function ResultHeader({
 
 const styles = StyleSheet.create({
   header: { alignItems: 'center', gap: spacing.xs, marginBottom: spacing.xs },
+  photo: { marginBottom: spacing.sm },
 });

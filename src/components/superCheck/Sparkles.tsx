@@ -15,10 +15,10 @@ const SPRING_CONFIG = { duration: 600, dampingRatio: 0.6 };
 
 /** `x` and `y` are the final offset from the center, in points. */
 const SPARKLES = [
-  { x: -112, y: -36, size: 22, color: colors.treasureHunt },
-  { x: 98, y: -32, size: 28, color: colors.treasureHunt },
+  { x: -128, y: -38, size: 22, color: colors.treasureHunt },
+  { x: 130, y: -40, size: 28, color: colors.treasureHunt },
   { x: -140, y: 30, size: 12, color: colors.textPrimary },
-  { x: 136, y: -8, size: 14, color: colors.textPrimary },
+  { x: 142, y: 2, size: 14, color: colors.textPrimary },
   { x: -72, y: -46, size: 10, color: colors.textPrimary },
   { x: 56, y: -46, size: 12, color: colors.textPrimary },
   { x: 138, y: 44, size: 10, color: colors.treasureHunt },
