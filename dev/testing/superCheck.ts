@@ -1,4 +1,4 @@
-import { DOUBLE_TAP_INTERVAL_MS } from '../../src/components/superCheck/AnswerBar';
+import { DOUBLE_TAP_INTERVAL_MS } from '../../src/components/superCheck/StepActionBar';
 import { advanceTime, pressControl, renderApp } from './renderApp';
 import type { TestServiceOptions } from './testServices';
 
@@ -11,6 +11,7 @@ export function renderSuperCheck(
 
 /** Answers one step of the open Super Check for each of `labels`. */
 export async function answerQuestions(...labels: ('Yes' | 'No' | 'Unsure')[]) {
+  await advanceTime(DOUBLE_TAP_INTERVAL_MS);
   for (const label of labels) {
     await pressControl(label);
     await advanceTime(DOUBLE_TAP_INTERVAL_MS);

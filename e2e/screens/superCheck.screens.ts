@@ -1,4 +1,4 @@
-import { expect, type Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 
 import {
   expectText,
@@ -10,7 +10,7 @@ import {
 import { captureScreen } from '../support/capture';
 import { answerQuestions } from '../support/superCheck';
 
-/** Scrolls `text` into view and captures with images loaded and buttons enabled. */
+/** Scrolls `text` into view and captures once the images have loaded. */
 async function captureState(page: Page, name: string, text: string | RegExp) {
   await page
     .getByText(text)
@@ -22,7 +22,6 @@ async function captureState(page: Page, name: string, text: string | RegExp) {
       image => image.complete || !image.src.endsWith('.webp'),
     ),
   );
-  await expect(page.getByRole('button', { disabled: true })).toHaveCount(0);
   await captureScreen(page, `super-check-${name}`);
 }
 
@@ -75,7 +74,10 @@ test('results of a Super', async ({ page }) => {
 
 test('results off the list', async ({ page }) => {
   await openReleaseScreen(page, 'SuperCheck', 'HKG87');
-  await answerQuestions(page, 'Yes', 'Yes');
+  await answerQuestions(page, 'Unsure', 'Yes');
+  await captureState(page, 'other-version-open', 'could still be its Super');
+  await pressControl(page, 'Recheck paint');
+  await pressControl(page, 'Yes');
   await expectText(page, /median/i);
   await captureState(page, 'other-version', 'Not a Super');
   await captureState(page, 'other-version-scrolled', 'The release you checked');
@@ -100,7 +102,7 @@ test('incomplete list and premium caveats', async ({ page }) => {
 
 test('exceptions and base codes, offline', async ({ page }) => {
   await openReleaseScreen(page, 'SuperCheck', 'FYG10', { network: 'offline' });
-  await captureState(page, 'paint-exception', 'This Super is different');
+  await captureState(page, 'paint-exception', 'About this Super');
   await pressControl(page, 'Yes');
   await captureState(page, 'tires-exception', 'Step 2 of 2');
   await pressControl(page, 'Yes');

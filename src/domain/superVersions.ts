@@ -1,5 +1,12 @@
 import type { Release } from './catalog';
-import { decideSuperResult, isOnSuperList, type Answers } from './superCheck';
+import {
+  decideSuperResult,
+  filterTells,
+  isOnSuperList,
+  type Answers,
+  type Tell,
+} from './superCheck';
+import { hasRealRiders } from './wheelType';
 
 /** A casting's Super of one year, and the releases that resemble it. */
 export interface SuperVersions {
@@ -37,13 +44,33 @@ export function findSuperVersions(releases: Release[]): SuperVersions | null {
   return { superRelease, regularReleases: matches };
 }
 
+/** False when the tells are expected on `release` itself, as on a premium. */
+function isSuperCandidate(release: Release): boolean {
+  return (
+    isOnSuperList(release) ||
+    (release.line !== 'premium' && !hasRealRiders(release.wheelType ?? ''))
+  );
+}
+
+/** Returns the unsure tells that decide whether the car is its casting's Super. */
+export function listOpenTells(
+  release: Release,
+  answers: Answers,
+  versions: SuperVersions | null,
+): Tell[] {
+  const hasSuperVersion = versions !== null && isSuperCandidate(release);
+  return decideSuperResult(hasSuperVersion, answers) === 'cantTell'
+    ? filterTells(answers, 'unsure')
+    : [];
+}
+
 /** Returns the versions that fit `answers` better than `release`, best first. */
 export function suggestOtherVersions(
   release: Release,
   answers: Answers,
   versions: SuperVersions | null,
 ): Release[] {
-  if (!versions) {
+  if (!versions || !isSuperCandidate(release)) {
     return [];
   }
   const resultForSuper = decideSuperResult(true, answers);

@@ -6,8 +6,8 @@ import { colors, radii, spacing } from '../../constants/theme';
 import type { Release } from '../../domain/catalog';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
-import { LabeledCard } from '../superCheck/LabeledCard';
 import { IconListItem } from '../common/IconListItem';
+import { LabeledCard } from '../superCheck/LabeledCard';
 import { BaseCodeSheet } from './BaseCodeSheet';
 
 /** The checks before paying: known base codes, and rivets for a wheel swap. */
@@ -38,7 +38,7 @@ export function BaseCodeCard({ release }: { release: Release }): ReactElement {
         </View>
         <IconListItem
           icon={Wrench}
-          text="Look at the rivets on the base. Drill marks, screws or glue mean it was opened, and the wheels may have been swapped."
+          text="Look at the rivets on the base. Drill marks, screws or glue suggest it was opened, and the wheels may have been swapped."
         />
       </LabeledCard>
       {isSheetOpen && (

@@ -12,7 +12,7 @@ import { BaseCodeResult } from './BaseCodeResult';
 const FORMAT_ERROR = 'Enter one letter and a week (01–53), like S21.';
 
 const BASE_LEGEND = [
-  'A year letter and a week, stamped anywhere on the base. Many cars are made the year before their release.',
+  'A year letter and a week, on cars made since 2008. Many are made the year before their release.',
   'A factory rivet is smooth and evenly rolled over.',
 ];
 

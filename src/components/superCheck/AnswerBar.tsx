@@ -1,49 +1,34 @@
 import Check from 'lucide-react-native/icons/check';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
-import { ANSWERS, type Answer } from '../../domain/superCheck';
-import { ActionBar } from '../common/ActionBar';
+import { ANSWERS, type Answer, type Tell } from '../../domain/superCheck';
 import { ANSWER_LABELS } from './resultText';
-
-/** Both steps share the buttons, so a double tap would answer both questions. */
-export const DOUBLE_TAP_INTERVAL_MS = 300;
+import { StepActionBar } from './StepActionBar';
 
 const BUTTON_ICONS = { yes: Check, no: X, unsure: CircleQuestionMark };
 
 interface AnswerBarProps {
+  tell: Tell;
   /** The answer given before the user returned to this step. */
   selectedAnswer?: Answer;
   onAnswer: (answer: Answer) => void;
 }
 
 export function AnswerBar({
+  tell,
   selectedAnswer,
   onAnswer,
 }: AnswerBarProps): ReactElement {
-  const [isDisabled, setIsDisabled] = useState(false);
-  useEffect(() => {
-    if (isDisabled) {
-      const timer = setTimeout(
-        () => setIsDisabled(false),
-        DOUBLE_TAP_INTERVAL_MS,
-      );
-      return () => clearTimeout(timer);
-    }
-  }, [isDisabled]);
-
   return (
-    <ActionBar
+    <StepActionBar
+      step={tell}
       actions={ANSWERS.map(answer => ({
         label: ANSWER_LABELS[answer],
         icon: BUTTON_ICONS[answer],
         variant: answer === selectedAnswer ? 'primary' : 'secondary',
-        isDisabled,
-        onPress() {
-          setIsDisabled(true);
-          onAnswer(answer);
-        },
+        onPress: () => onAnswer(answer),
       }))}
     />
   );

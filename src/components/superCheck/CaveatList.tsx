@@ -22,7 +22,7 @@ const CAVEAT_NOTICES: Record<Caveat, NoticeProps> = {
   earlyTreasureHunt: {
     title: 'Still a Treasure Hunt',
     message:
-      'Many Treasure Hunts of 1995–96 and 2000–06 have rubber tires, so they are often mistaken for Supers.',
+      'Many Treasure Hunts of 1995–96 and 2000–06 have rubber tires, so they can be mistaken for Supers.',
   },
   regularTreasureHunt: {
     title: 'Still a Treasure Hunt',

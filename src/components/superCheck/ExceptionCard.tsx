@@ -7,7 +7,14 @@ import type { TellListing } from '../../domain/superListing';
 import { AppText } from '../common/AppText';
 import { LabeledCard } from './LabeledCard';
 import { describeException } from './listingText';
-import { TELL_GUIDES, VERSION_BADGES, VERSIONS } from './tellGuides';
+import { VERSION_BADGES, VERSIONS } from './tellGuides';
+
+const EXCEPTION_NOTES: Record<Tell, string> = {
+  paint: "It isn't listed with spectral paint.",
+  // Rims such as MD and LW5 also exist as Real Riders, so a code without "RR"
+  // does not imply plastic.
+  tires: "The list doesn't say whether its tires are rubber.",
+};
 
 interface ExceptionCardProps {
   tell: Tell;
@@ -20,10 +27,9 @@ export function ExceptionCard({
   listing,
 }: ExceptionCardProps): ReactElement {
   const values = { super: listing.superValue, regular: listing.regularValue };
-  const feature = TELL_GUIDES[tell].feature.toLowerCase();
   return (
-    <LabeledCard isHighlighted label="This Super is different">
-      <AppText variant="caption">It isn't listed with {feature}.</AppText>
+    <LabeledCard isHighlighted label="About this Super">
+      <AppText variant="caption">{EXCEPTION_NOTES[tell]}</AppText>
       <View style={styles.columns}>
         {VERSIONS.map(version => (
           <View key={version} accessible style={styles.column}>

@@ -11,6 +11,7 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useIsCompact } from '../../hooks/useIsCompact';
 import { AppText } from '../common/AppText';
 import { FadeInView } from '../common/FadeInView';
+import { IconListItem } from '../common/IconListItem';
 import { ScrollContent } from '../common/ScrollContent';
 import { SegmentedControl, type Option } from '../common/SegmentedControl';
 import { AnswerBar } from './AnswerBar';
@@ -22,7 +23,6 @@ import { ANSWER_LABELS } from './resultText';
 import { StepProgress } from './StepProgress';
 import { SupportingMarks } from './SupportingMarks';
 import { TELL_GUIDES } from './tellGuides';
-import { IconListItem } from '../common/IconListItem';
 
 const CONDITION_OPTIONS: Option<Condition>[] = [
   { value: 'carded', label: 'Still on the card' },
@@ -97,7 +97,11 @@ export function QuestionStep({
           )}
         </FadeInView>
       </ScrollContent>
-      <AnswerBar selectedAnswer={selectedAnswer} onAnswer={onAnswer} />
+      <AnswerBar
+        tell={tell}
+        selectedAnswer={selectedAnswer}
+        onAnswer={onAnswer}
+      />
     </>
   );
 }
@@ -109,5 +113,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
+    columnGap: spacing.md,
   },
 });

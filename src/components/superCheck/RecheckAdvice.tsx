@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import type { Tell } from '../../domain/superCheck';
 import { getTellListing } from '../../domain/superListing';
 import type { SuperVersions } from '../../domain/superVersions';
+import { IconListItem } from '../common/IconListItem';
 import { ExceptionCard } from './ExceptionCard';
 import { LabeledCard } from './LabeledCard';
 import { TELL_GUIDES } from './tellGuides';
-import { IconListItem } from '../common/IconListItem';
 
 interface RecheckAdviceProps {
   tell: Tell;

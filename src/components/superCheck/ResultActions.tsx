@@ -8,13 +8,13 @@ import {
   type SuperResult,
   type Tell,
 } from '../../domain/superCheck';
-import { ActionBar } from '../common/ActionBar';
 import type { ButtonProps } from '../common/Button';
+import { StepActionBar } from './StepActionBar';
 
 interface ResultActionsProps {
   release: Release;
   result: SuperResult;
-  /** The first tell that can still change the result. */
+  /** The first tell to recheck. */
   openTell?: Tell;
   /** The version that fits the answers better than `release`. */
   otherVersion?: Release;
@@ -33,14 +33,13 @@ export function ResultActions({
   const navigation = useNavigation();
   const params = { releaseId: release.id };
 
-  function getPrimaryAction(): ButtonProps {
+  function getPrimaryAction(): ButtonProps | null {
     if (openTell) {
       return {
         label: `Recheck ${openTell}`,
         onPress: () => onRecheck(openTell),
       };
     }
-    // Adding `release` here would value the car at the wrong version's prices.
     if (otherVersion) {
       return {
         label: isOnSuperList(otherVersion)
@@ -48,6 +47,10 @@ export function ResultActions({
           : 'See the regular',
         onPress: () => onOpenVersion(otherVersion),
       };
+    }
+    // Adding `release` would value a rejected car at the Super's prices.
+    if (result === 'no' && isOnSuperList(release)) {
+      return null;
     }
     return {
       label: 'Add to garage',
@@ -61,5 +64,11 @@ export function ResultActions({
     variant: 'secondary',
     onPress: () => navigation.dispatch(StackActions.popTo('Verdict', params)),
   };
-  return <ActionBar actions={[exitAction, getPrimaryAction()]} />;
+  const primaryAction = getPrimaryAction();
+  return (
+    <StepActionBar
+      step="result"
+      actions={primaryAction ? [exitAction, primaryAction] : [exitAction]}
+    />
+  );
 }

@@ -4,13 +4,13 @@ import type { ReactElement } from 'react';
 import type { Release } from '../../domain/catalog';
 import { listCaveats } from '../../domain/superCaveats';
 import {
-  filterTells,
   isOnSuperList,
   type Answers,
   type SuperResult,
   type Tell,
 } from '../../domain/superCheck';
 import {
+  listOpenTells,
   suggestOtherVersions,
   type SuperVersions,
 } from '../../domain/superVersions';
@@ -31,6 +31,8 @@ import { describeReason, RESULT_TITLES } from './resultText';
 import { VersionComparison } from './VersionComparison';
 
 const SUPER_MATCH_NOTE = 'But your answers match its Super version.';
+
+const SUPER_POSSIBLE_NOTE = 'But your car could still be its Super version.';
 
 const SAVE_ERROR_TITLE = "Couldn't save this check";
 
@@ -56,12 +58,13 @@ export function ResultStep({
   onRecheck,
 }: ResultStepProps): ReactElement {
   const navigation = useNavigation();
-  const openTells = result === 'cantTell' ? filterTells(answers, 'unsure') : [];
+  const openTells = listOpenTells(release, answers, versions);
   const otherVersions = suggestOtherVersions(release, answers, versions);
   const reason = joinParts(
     [
       describeReason(release, answers, isListIncomplete),
       otherVersions.some(isOnSuperList) ? SUPER_MATCH_NOTE : null,
+      result === 'no' && openTells.length > 0 ? SUPER_POSSIBLE_NOTE : null,
     ],
     ' ',
   );

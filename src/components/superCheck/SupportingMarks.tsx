@@ -7,16 +7,16 @@ import type { Condition } from '../../domain/sale';
 import { AppText } from '../common/AppText';
 import { LabeledCard } from './LabeledCard';
 
-/** The first year whose Supers carry the TH graphic. */
+/** The first year of Supers on regular mainline cards, with a TH graphic. */
 const FIRST_GRAPHIC_YEAR = 2012;
 
-/** The first year whose cards carry a flame behind the car. */
+/** The earliest year for which the wiki records a flame on a card. */
 const FIRST_CARD_FLAME_YEAR = 2015;
 
 const CARD_FLAMES = [
   {
     color: colors.treasureHunt,
-    text: 'A gold flame on the card, behind the car, marks a Super.',
+    text: 'On recent cards, a gold flame behind the car marks a Super.',
   },
   {
     color: colors.textSecondary,
@@ -66,7 +66,7 @@ export function SupportingMarks({
           </View>
         ))}
       <AppText variant="caption" color="textSecondary">
-        Marks are only hints. They never change the result.
+        Marks are only hints. Found or missing, they never change the result.
       </AppText>
     </LabeledCard>
   );

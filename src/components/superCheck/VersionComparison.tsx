@@ -11,7 +11,7 @@ import { ReleaseRow } from '../release/ReleaseRow';
 import { describeVersion } from './resultText';
 
 interface VersionPricesProps {
-  label: string;
+  label?: string;
   release: Release;
   isHighlighted?: boolean;
   onPress?: () => void;
@@ -24,9 +24,11 @@ function VersionPrices({
   const { release } = rowProps;
   return (
     <View style={styles.version}>
-      <AppText variant="label" color="textSecondary" role="heading">
-        {label}
-      </AppText>
+      {label !== undefined && (
+        <AppText variant="label" color="textSecondary" role="heading">
+          {label}
+        </AppText>
+      )}
       <ReleaseRow caption={describeVersion(release)} {...rowProps} />
       <PriceRanges releaseId={release.id} />
     </View>
@@ -53,7 +55,7 @@ export function VersionComparison({
       {otherVersions.map((version, index) => (
         <VersionPrices
           key={version.id}
-          label={index === 0 ? 'Closest to your answers' : 'Also possible'}
+          label={index === 0 ? undefined : 'Also possible'}
           release={version}
           isHighlighted={index === 0}
           onPress={() => onOpenVersion(version)}

@@ -40,7 +40,7 @@ const TELL_REASONS: Record<Answer, Record<Answer, string>> = {
   yes: {
     yes: 'Both tells match the official list.',
     no: "The tires don't match the Super's.",
-    unsure: 'The paint matches. The tires will settle it.',
+    unsure: 'The paint matches. Tires will settle it.',
   },
   no: {
     yes: "The paint doesn't match the Super's.",

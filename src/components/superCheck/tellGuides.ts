@@ -15,8 +15,8 @@ import tiresSuperDiagram from '../../assets/references/tiresSuperDiagram.webp';
 import type { Condition } from '../../domain/sale';
 import type { Tell } from '../../domain/superCheck';
 import type { BadgeProps } from '../common/Badge';
-import type { DiagramProps } from './Diagram';
 import type { IconListItemProps } from '../common/IconListItem';
+import type { DiagramProps } from './Diagram';
 
 export const VERSIONS = ['super', 'regular'] as const;
 
@@ -93,7 +93,7 @@ export const TELL_GUIDES: Record<Tell, TellGuide> = {
     },
     recheckTip: {
       icon: Flashlight,
-      text: 'Hold it beside any regular car and tilt both under one light. Only spectral paint swings from bright to almost black.',
+      text: 'Hold it beside any regular car and tilt both under one light. Spectral paint swings further, from bright to almost black.',
     },
   },
   tires: {

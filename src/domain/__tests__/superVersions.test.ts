@@ -63,6 +63,19 @@ describe('suggestOtherVersions', () => {
   );
 
   test.each([
+    { line: 'premium' },
+    { line: 'exclusive', wheelType: 'RR5SP' },
+  ] as const)('offers no Super for a release with %j', overrides => {
+    expect(
+      suggestOtherVersions(
+        buildRelease(overrides),
+        { paint: 'yes', tires: 'yes' },
+        versions,
+      ),
+    ).toEqual([]);
+  });
+
+  test.each([
     ['no', 'yes', [regularRelease]],
     ['unsure', 'no', [regularRelease]],
     ['unsure', 'yes', []],

@@ -104,6 +104,13 @@ describe('no', () => {
     expect(haptics.playFeedback).not.toHaveBeenCalled();
   });
 
+  test('does not offer to add a rejected Super to the garage', async () => {
+    await renderSuperCheck('HKL08', { releases: [buildSuperRelease()] });
+    await answerQuestions('No', 'No');
+    expect(screen.getByText('Not a Super')).toBeOnTheScreen();
+    expect(screen.queryByText('Add to garage')).toBeNull();
+  });
+
   test('lets the user change an answer', async () => {
     await renderSuperCheck('HKL08');
     await answerQuestions('No', 'Yes');
@@ -118,6 +125,20 @@ describe('the other version', () => {
     await renderSuperCheck('HKG87');
     await answerQuestions('Yes', 'Yes');
     expect(screen.getByText('Not a Super')).toBeOnTheScreen();
+    expect(screen.getByText('You may have the Super')).toBeOnTheScreen();
+  });
+
+  test('is not ruled out by an unsure answer', async () => {
+    await renderSuperCheck('HKG87');
+    await answerQuestions('Unsure', 'Yes');
+    expect(screen.getByText(/could still be its Super/)).toBeOnTheScreen();
+  });
+
+  test('is offered after a recheck of the unsure answer', async () => {
+    await renderSuperCheck('HKG87');
+    await answerQuestions('Unsure', 'Yes');
+    await pressControl('Recheck paint');
+    await answerQuestions('Yes');
     expect(screen.getByText('You may have the Super')).toBeOnTheScreen();
   });
 

@@ -5,11 +5,16 @@ import {
   buildRelease,
   buildSuperRelease,
 } from '../../../../dev/testing/catalogFixture';
-import { flushUpdates, pressControl } from '../../../../dev/testing/renderApp';
+import {
+  advanceTime,
+  flushUpdates,
+  pressControl,
+} from '../../../../dev/testing/renderApp';
 import {
   answerQuestions,
   renderSuperCheck,
 } from '../../../../dev/testing/superCheck';
+import { DOUBLE_TAP_INTERVAL_MS } from '../StepActionBar';
 
 const PAINT_QUESTION = 'Is the paint a deep metallic spectral finish?';
 const TIRES_QUESTION = 'Are the tires rubber on a two-piece wheel?';
@@ -31,11 +36,29 @@ test('step 2 asks about the tires and gives the listed wheels', async () => {
   expect(screen.getByText('Real Riders, 10-spoke')).toBeOnTheScreen();
 });
 
-test('a double tap answers only one question', async () => {
-  await renderSuperCheck('HKL08');
-  await pressControl('Yes');
-  await pressControl('Yes');
-  expect(screen.getByText(TIRES_QUESTION)).toBeOnTheScreen();
+describe('the double-tap guard', () => {
+  beforeEach(async () => {
+    await renderSuperCheck('HKL08');
+    await advanceTime(DOUBLE_TAP_INTERVAL_MS);
+  });
+
+  test('keeps the second tap from answering step 2', async () => {
+    await pressControl('Yes');
+    await pressControl('Yes');
+    expect(screen.getByText(TIRES_QUESTION)).toBeOnTheScreen();
+  });
+
+  test('keeps the second tap from closing the result', async () => {
+    await answerQuestions('Yes');
+    await pressControl('Yes');
+    await pressControl('See sold prices');
+    expect(screen.getByText("It's a Super")).toBeOnTheScreen();
+  });
+
+  test('does not show the buttons as disabled', async () => {
+    await pressControl('Yes');
+    expect(screen.getByRole('button', { name: 'Yes' })).toBeEnabled();
+  });
 });
 
 test('screen readers hear each step and the result', async () => {
@@ -136,6 +159,13 @@ describe('a Super listed without either tell', () => {
     await answerQuestions('Yes');
     expect(
       screen.getByText(/Both versions do, so the paint decides/),
+    ).toBeOnTheScreen();
+  });
+
+  test('does not claim plastic tires from a code without RR', async () => {
+    await answerQuestions('Yes');
+    expect(
+      screen.getByText("The list doesn't say whether its tires are rubber."),
     ).toBeOnTheScreen();
   });
 
