@@ -15,12 +15,23 @@ const PERMISSION_BY_STATUS: Record<PermissionStatus, CameraPermission> = {
   restricted: 'denied',
 };
 
-export const camera: Camera = {
-  Viewfinder,
-  getPermission: async () =>
-    PERMISSION_BY_STATUS[VisionCamera.cameraPermissionStatus],
-  requestPermission: async () =>
-    (await VisionCamera.requestCameraPermission()) ? 'granted' : 'denied',
-  openPermissionSettings: () => Linking.openSettings(),
-  deletePhoto: photo => deleteFileIfPresent(photo.uri),
-};
+export function createCamera(): Camera {
+  let wasRequestDenied = false;
+
+  return {
+    Viewfinder,
+    async getPermission(): Promise<CameraPermission> {
+      const status = VisionCamera.cameraPermissionStatus;
+      // Android reports 'not-determined' until the user denies a second request.
+      return status === 'not-determined' && wasRequestDenied
+        ? 'denied'
+        : PERMISSION_BY_STATUS[status];
+    },
+    async requestPermission(): Promise<CameraPermission> {
+      wasRequestDenied = !(await VisionCamera.requestCameraPermission());
+      return wasRequestDenied ? 'denied' : 'granted';
+    },
+    openPermissionSettings: () => Linking.openSettings(),
+    deletePhoto: photo => deleteFileIfPresent(photo.uri),
+  };
+}

@@ -2,7 +2,7 @@ import { createApi } from '../api/client';
 import type { Services } from '../types';
 import { getApiBaseUrl } from './apiBaseUrl';
 import { billing } from './billing';
-import { camera } from './camera';
+import { createCamera } from './camera';
 import { createDatabase } from './database';
 import { fileSharing } from './fileSharing';
 import { haptics } from './haptics';
@@ -14,7 +14,7 @@ export function createNativeServices(): Services {
   return {
     api: createApi(getApiBaseUrl()),
     billing,
-    camera,
+    camera: createCamera(),
     database: createDatabase(),
     fileSharing,
     haptics,

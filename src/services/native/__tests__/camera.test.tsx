@@ -3,7 +3,8 @@ import { createRef } from 'react';
 import { Camera, VisionCamera } from 'react-native-vision-camera';
 
 import type { CameraHandle, ViewfinderProps } from '../../types/camera';
-import { camera } from '../camera';
+import { createCamera } from '../camera';
+import { Viewfinder } from '../Viewfinder';
 
 jest.mock('../files', () => ({}));
 jest.mock('react-native-vision-camera', () => ({
@@ -25,7 +26,7 @@ describe('permission', () => {
   ] as const)('maps the status %s to %s', async (status, expected) => {
     jest.replaceProperty(VisionCamera, 'cameraPermissionStatus', status);
 
-    expect(await camera.getPermission()).toBe(expected);
+    expect(await createCamera().getPermission()).toBe(expected);
   });
 
   test.each([
@@ -36,8 +37,26 @@ describe('permission', () => {
       .mocked(VisionCamera.requestCameraPermission)
       .mockResolvedValue(isGranted);
 
-    expect(await camera.requestPermission()).toBe(expected);
+    expect(await createCamera().requestPermission()).toBe(expected);
   });
+
+  test.each([
+    ['not-determined', 'denied'],
+    ['authorized', 'granted'],
+  ] as const)(
+    'after a denied request, maps %s to %s',
+    async (status, expected) => {
+      const camera = createCamera();
+      jest
+        .mocked(VisionCamera.requestCameraPermission)
+        .mockResolvedValue(false);
+      await camera.requestPermission();
+
+      jest.replaceProperty(VisionCamera, 'cameraPermissionStatus', status);
+
+      expect(await camera.getPermission()).toBe(expected);
+    },
+  );
 });
 
 describe('Viewfinder', () => {
@@ -56,7 +75,7 @@ describe('Viewfinder', () => {
     });
     const ref = createRef<CameraHandle>();
     render(
-      <camera.Viewfinder
+      <Viewfinder
         ref={ref}
         subject="card"
         isActive
