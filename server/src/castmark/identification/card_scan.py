@@ -117,9 +117,8 @@ def _locate_collector_number(lines: list[TextLine], angle: float, frame: Box) ->
     logo = compute_bounds([max(logo_boxes, key=lambda box: box.width)], angle)
     width = logo.right - logo.left
     left, right = logo.right - 0.35 * width, logo.right + 0.2 * width
-    return Bounds(left, logo.top - 0.22 * width, right, logo.top + 0.15 * width, angle).clip_to(
-        frame
-    )
+    top, bottom = logo.top - 0.22 * width, logo.top + 0.15 * width
+    return Bounds(left, top, right, bottom, angle).clip_to(frame)
 
 
 def _locate_card(boxes: list[Box], angle: float, frame: Box) -> tuple[Box, Box]:
