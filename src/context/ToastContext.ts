@@ -5,13 +5,14 @@ export interface ToastContent {
   /** A success disappears after a timeout; an error stays until it is dismissed. */
   tone: 'success' | 'error';
   action?: { label: string; onPress: () => void };
+  /** A toast replaces the one with an equal `subjectId`, and stacks on others. */
+  subjectId?: string;
 }
 
 type ShowToast = (content: ToastContent) => void;
 
 export const ToastContext = createContext<ShowToast | null>(null);
 
-/** Returns the function that shows a toast, which replaces the current one. */
 export function useShowToast(): ShowToast {
   const showToast = use(ToastContext);
   if (!showToast) {

@@ -6,7 +6,7 @@ import {
 } from '@tanstack/react-query';
 
 import { useServices } from '../context/ServicesContext';
-import { useShowToast } from '../context/ToastContext';
+import { useShowToast, type ToastContent } from '../context/ToastContext';
 import type { Release } from '../domain/catalog';
 import type { GarageItem, GarageItemValues } from '../domain/garage';
 import {
@@ -45,29 +45,33 @@ export function useGarageItem(
   });
 }
 
-/** Each write refreshes the garage queries and then shows a confirmation. */
+/**
+ * Each write refreshes the garage queries and then shows a confirmation. The
+ * toasts of a deletion have the item's id, so no other toast replaces its Undo.
+ */
 export function useGarageWrites(): GarageWrites {
   const { database, haptics } = useServices();
   const queryClient = useQueryClient();
   const showToast = useShowToast();
 
   async function confirmWrite(
-    message: string,
-    onUndo?: () => void,
+    toast: Omit<ToastContent, 'tone'>,
   ): Promise<void> {
     await queryClient.invalidateQueries({ queryKey: [queryRoots.garage] });
     haptics.playFeedback('success');
-    const action = onUndo && { label: 'Undo', onPress: onUndo };
-    showToast({ tone: 'success', message, action });
+    showToast({ ...toast, tone: 'success' });
   }
 
-  function runWithRetry(write: () => Promise<void>, message: string): void {
+  function runWithRetry(
+    write: () => Promise<void>,
+    errorToast: Pick<ToastContent, 'subjectId' | 'message'>,
+  ): void {
     write().catch(error => {
       logRecoverableError(error);
-      const onPress = (): void => runWithRetry(write, message);
+      const onPress = (): void => runWithRetry(write, errorToast);
       showToast({
+        ...errorToast,
         tone: 'error',
-        message,
         action: { label: 'Try again', onPress },
       });
     });
@@ -80,7 +84,9 @@ export function useGarageWrites(): GarageWrites {
     const now = Date.now();
     const base = item ?? { releaseId: release.id, currency, addedAt: now };
     await saveGarageItem(database, { ...base, ...values, updatedAt: now });
-    await confirmWrite(item ? 'Changes saved' : 'Added to your garage');
+    await confirmWrite({
+      message: item ? 'Changes saved' : 'Added to your garage',
+    });
   }
 
   async function restoreItem(
@@ -88,24 +94,33 @@ export function useGarageWrites(): GarageWrites {
     release: Release,
   ): Promise<void> {
     await saveGarageItem(database, item);
-    await confirmWrite(`Restored ${release.castingName}`);
+    await confirmWrite({ message: `Restored ${release.castingName}` });
   }
 
   async function deleteItem(item: GarageItem, release: Release): Promise<void> {
     await deleteGarageItem(database, item.id);
-    await confirmWrite(`Deleted ${release.castingName}`, () =>
-      runWithRetry(
-        () => restoreItem(item, release),
-        `Couldn't restore ${release.castingName}`,
-      ),
-    );
+    await confirmWrite({
+      subjectId: item.id,
+      message: `Deleted ${release.castingName}`,
+      action: {
+        label: 'Undo',
+        onPress: () => restoreItemWithRetry(item, release),
+      },
+    });
+  }
+
+  function restoreItemWithRetry(item: GarageItem, release: Release): void {
+    runWithRetry(() => restoreItem(item, release), {
+      subjectId: item.id,
+      message: `Couldn't restore ${release.castingName}`,
+    });
   }
 
   function deleteItemWithRetry(item: GarageItem, release: Release): void {
-    runWithRetry(
-      () => deleteItem(item, release),
-      `Couldn't delete ${release.castingName}`,
-    );
+    runWithRetry(() => deleteItem(item, release), {
+      subjectId: item.id,
+      message: `Couldn't delete ${release.castingName}`,
+    });
   }
 
   return { saveItem, deleteItem, deleteItemWithRetry };

@@ -1,39 +1,60 @@
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  useCallback,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { spacing } from '../../constants/theme';
 import { ToastContext, type ToastContent } from '../../context/ToastContext';
 import { Toast } from '../common/Toast';
 
-const MESSAGE_TIMEOUT_MS = 3_000;
+/** Clears the tab bar and an `ActionBar`. */
+const BOTTOM_OFFSET = 72;
 
-const ACTION_TIMEOUT_MS = 10_000;
-
-/** Shows one toast above `children`, where it outlasts the screen that opened it. */
+/** Shows toasts above `children`, where they outlast the screen that opened them. */
 export function ToastProvider({
   children,
 }: {
   children: ReactNode;
 }): ReactElement {
-  const [toast, setToast] = useState<ToastContent | null>(null);
+  const insets = useSafeAreaInsets();
+  const [toasts, setToasts] = useState<ToastContent[]>([]);
 
-  useEffect(() => {
-    if (toast?.tone !== 'success') {
-      return;
-    }
-    const timeoutMs = toast.action ? ACTION_TIMEOUT_MS : MESSAGE_TIMEOUT_MS;
-    const timer = setTimeout(() => setToast(null), timeoutMs);
-    return () => clearTimeout(timer);
-  }, [toast]);
+  const showToast = useCallback((toast: ToastContent) => {
+    setToasts(current => [
+      toast,
+      ...current.filter(({ subjectId }) => subjectId !== toast.subjectId),
+    ]);
+  }, []);
+
+  function dismissToast(toast: ToastContent): void {
+    setToasts(current => current.filter(other => other !== toast));
+  }
 
   return (
-    <ToastContext value={setToast}>
+    <ToastContext value={showToast}>
       {children}
-      {toast && (
-        <Toast
-          key={toast.message}
-          {...toast}
-          onDismiss={() => setToast(null)}
-        />
-      )}
+      <View style={[styles.stack, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
+        {toasts.map(toast => (
+          <Toast
+            key={`${toast.subjectId}:${toast.message}`}
+            content={toast}
+            onDismiss={() => dismissToast(toast)}
+          />
+        ))}
+      </View>
     </ToastContext>
   );
 }
+
+const styles = StyleSheet.create({
+  stack: {
+    position: 'absolute',
+    left: spacing.screen,
+    right: spacing.screen,
+    gap: spacing.xs,
+  },
+});

@@ -1,9 +1,8 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement } from 'react';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, radii, sizes, spacing } from '../../constants/theme';
 import type { ToastContent } from '../../context/ToastContext';
@@ -13,27 +12,31 @@ import { Button } from './Button';
 import { FadeInView } from './FadeInView';
 import { Touchable } from './Touchable';
 
-/** Clears the tab bar and an `ActionBar`. */
-const BOTTOM_OFFSET = 72;
+const MESSAGE_TIMEOUT_MS = 3_000;
 
-interface ToastProps extends ToastContent {
+const ACTION_TIMEOUT_MS = 10_000;
+
+interface ToastProps {
+  content: ToastContent;
   onDismiss: () => void;
 }
 
-export function Toast({
-  message,
-  tone,
-  action,
-  onDismiss,
-}: ToastProps): ReactElement {
-  const insets = useSafeAreaInsets();
+export function Toast({ content, onDismiss }: ToastProps): ReactElement {
+  const { message, tone, action } = content;
   useAnnouncement(message);
 
+  const onTimeout = useEffectEvent(onDismiss);
+  useEffect(() => {
+    if (content.tone !== 'success') {
+      return;
+    }
+    const timeoutMs = content.action ? ACTION_TIMEOUT_MS : MESSAGE_TIMEOUT_MS;
+    const timer = setTimeout(() => onTimeout(), timeoutMs);
+    return () => clearTimeout(timer);
+  }, [content]);
+
   return (
-    <FadeInView
-      role="status"
-      style={[styles.toast, { bottom: insets.bottom + BOTTOM_OFFSET }]}
-    >
+    <FadeInView role="status" style={styles.toast}>
       {tone === 'success' ? (
         <CircleCheck size={sizes.icon} color={colors.positive} />
       ) : (
@@ -63,9 +66,6 @@ export function Toast({
 
 const styles = StyleSheet.create({
   toast: {
-    position: 'absolute',
-    left: spacing.screen,
-    right: spacing.screen,
     flexDirection: 'row',
     alignItems: 'center',
     minHeight: sizes.button,

@@ -25,8 +25,8 @@ async function renderGarage(options?: TestServiceOptions) {
   });
 }
 
-async function deleteSampleCoupe() {
-  const row = screen.getByRole('button', { name: /^Sample Coupe/ });
+async function deleteRow(name: RegExp) {
+  const row = screen.getByRole('button', { name });
   fireEvent(row, 'accessibilityAction', {
     nativeEvent: { actionName: 'delete' },
   });
@@ -61,6 +61,14 @@ describe('the list', () => {
     await pressControl(/^Sample Coupe/);
 
     expect(screen.getByText('Sold prices')).toBeOnTheScreen();
+  });
+
+  test('opens Settings', async () => {
+    await renderApp('Garage');
+
+    await pressControl('Settings');
+
+    expect(screen.getByText('Display currency')).toBeOnTheScreen();
   });
 
   test('shows an edit after the form closes', async () => {
@@ -131,7 +139,7 @@ describe('deleting', () => {
   test('removes the row through the accessibility action', async () => {
     await renderGarage();
 
-    await deleteSampleCoupe();
+    await deleteRow(/^Sample Coupe/);
 
     expect(screen.queryByText('Sample Coupe')).toBeNull();
   });
@@ -139,7 +147,7 @@ describe('deleting', () => {
   test('restores the identical item on undo', async () => {
     const { database } = await renderGarage();
     const originalItems = await loadStoredItems(database);
-    await deleteSampleCoupe();
+    await deleteRow(/^Sample Coupe/);
 
     await pressControl('Undo');
 
@@ -147,9 +155,34 @@ describe('deleting', () => {
     expect(screen.getByText('Sample Coupe')).toBeOnTheScreen();
   });
 
+  test('restores both of two consecutive deletions', async () => {
+    const { database } = await renderGarage();
+    const originalItems = await loadStoredItems(database);
+    await deleteRow(/^Sample Coupe/);
+    await deleteRow(/^Volvo/);
+
+    for (const button of screen.getAllByRole('button', { name: 'Undo' })) {
+      fireEvent.press(button);
+      await flushUpdates();
+    }
+
+    expect(await loadStoredItems(database)).toEqual(originalItems);
+  });
+
+  test('keeps the undo button while another item is saved', async () => {
+    await renderGarage();
+    await deleteRow(/^Sample Coupe/);
+    await pressControl(/^Edit Volvo/);
+    await pressControl('Save changes');
+
+    await pressControl('Undo');
+
+    expect(screen.getByText('Sample Coupe')).toBeOnTheScreen();
+  });
+
   test('removes the undo button after its timeout', async () => {
     await renderGarage();
-    await deleteSampleCoupe();
+    await deleteRow(/^Sample Coupe/);
 
     await advanceTime(10_000);
 
@@ -160,7 +193,7 @@ describe('deleting', () => {
     const { scenario } = await renderGarage();
     scenario.updateState({ disk: 'full' });
 
-    await deleteSampleCoupe();
+    await deleteRow(/^Sample Coupe/);
 
     expect(screen.getByText("Couldn't delete Sample Coupe")).toBeOnTheScreen();
     expect(screen.getByText('Sample Coupe')).toBeOnTheScreen();
@@ -168,7 +201,7 @@ describe('deleting', () => {
 
   test('offers a retry of a failed undo without a timeout', async () => {
     const { scenario } = await renderGarage();
-    await deleteSampleCoupe();
+    await deleteRow(/^Sample Coupe/);
     scenario.updateState({ disk: 'full' });
     await pressControl('Undo');
     await advanceTime(11_000);
