@@ -1,5 +1,4 @@
 import {
-  useIsFocused,
   useNavigation,
   usePreventRemove,
   type NavigationAction,
@@ -17,14 +16,13 @@ export function DiscardConfirmation({
   hasUnsavedChanges: boolean;
 }): ReactElement | null {
   const navigation = useNavigation();
-  const isFocused = useIsFocused();
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
   usePreventRemove(hasUnsavedChanges, ({ data }) => {
     Keyboard.dismiss();
     setBlockedAction(data.action);
   });
 
-  if (!blockedAction || !isFocused) {
+  if (!blockedAction) {
     return null;
   }
   const closeSheet = (): void => setBlockedAction(undefined);

@@ -1,19 +1,14 @@
-import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { colors, spacing } from '../../constants/theme';
-import type { Release } from '../../domain/catalog';
+import { spacing } from '../../constants/theme';
 import { useFieldScrolling } from '../../hooks/useFieldScrolling';
 import { useGarageForm } from '../../hooks/useGarageForm';
 import type { GarageDraft } from '../../hooks/useGarageItem';
-import { useIsCompact } from '../../hooks/useIsCompact';
 import { PAINTS } from '../artwork/paints';
 import { ActionBar } from '../common/ActionBar';
-import { AppText } from '../common/AppText';
 import type { ButtonProps } from '../common/Button';
 import { Notice } from '../common/Notice';
 import { ScrollContent } from '../common/ScrollContent';
@@ -52,7 +47,7 @@ export function GarageItemForm(draft: GarageDraft): ReactElement {
     >
       <View style={styles.viewport} onLayout={onViewportLayout}>
         <ScrollContent ref={scrollViewRef}>
-          <VerdictLink release={release} />
+          <ReleaseRow release={release} />
           <ConditionField control={control} />
           <FormTextField
             {...getFieldProps('quantity')}
@@ -99,35 +94,8 @@ export function GarageItemForm(draft: GarageDraft): ReactElement {
   );
 }
 
-/** Opens the Verdict above the form, without using an identification. */
-function VerdictLink({ release }: { release: Release }): ReactElement {
-  const navigation = useNavigation();
-  const isCompact = useIsCompact();
-  return (
-    <ReleaseRow
-      release={release}
-      accessibilityHint="Opens sold prices"
-      onPress={() => {
-        Keyboard.dismiss();
-        navigation.navigate('Verdict', { releaseId: release.id });
-      }}
-      trailing={
-        <View style={styles.link}>
-          {!isCompact && (
-            <AppText variant="captionStrong" color="accent">
-              Prices
-            </AppText>
-          )}
-          <ChevronRight size={16} color={colors.accent} />
-        </View>
-      }
-    />
-  );
-}
-
 const styles = StyleSheet.create({
   viewport: { flex: 1 },
-  link: { flexDirection: 'row', alignItems: 'center' },
   noteInput: { height: 92, textAlignVertical: 'top' },
   failure: { paddingHorizontal: spacing.screen, paddingTop: spacing.sm },
 });
