@@ -19,6 +19,8 @@ export interface GarageSums {
 
 interface ConvertedTotal {
   cents: number;
+  /** False when `cents` includes no amount, so that 0 means unknown. */
+  isKnown: boolean;
   /** Whether `cents` includes an amount of another currency. */
   hasConversion: boolean;
   /** The amounts that `cents` excludes for lack of an exchange rate. */
@@ -97,6 +99,7 @@ function sumAmounts(
 ): ConvertedTotal {
   const total: ConvertedTotal = {
     cents: 0,
+    isKnown: false,
     hasConversion: false,
     omittedAmounts: [],
   };
@@ -111,6 +114,7 @@ function sumAmounts(
       total.omittedAmounts.push(amount);
     } else {
       total.cents += cents;
+      total.isKnown = true;
       total.hasConversion ||= amount.currency !== displayCurrency;
     }
   }

@@ -7,7 +7,7 @@ import {
 } from '@tanstack/react-query';
 
 import { useServices } from '../context/ServicesContext';
-import type { Plan } from '../domain/entitlement';
+import { FREE_ENTITLEMENT, type Plan } from '../domain/entitlement';
 import type {
   Billing,
   Product,
@@ -48,6 +48,8 @@ export function useStoreRequest(): UseMutationResult<
         // A store query that began before the purchase would report the free tier.
         await queryClient.cancelQueries({ queryKey: STORE_QUERY_KEY });
         await applyEntitlement(result.entitlement);
+      } else if (result.status === 'nothingToRestore') {
+        await applyEntitlement(FREE_ENTITLEMENT);
       }
     },
   });

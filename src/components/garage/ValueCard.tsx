@@ -26,8 +26,7 @@ export function ValueCard(): ReactElement {
   const { worth, paid, differenceCents, unpricedCount } = totals;
   const currency = totals.settings.displayCurrency;
   const sentences = describeTotals(totals);
-  // Without any range, the worth is unknown rather than zero.
-  const hasWorth = totals.pricedAt !== null;
+  const hasDifference = worth.isKnown && paid.isKnown;
 
   return (
     <Card style={styles.card}>
@@ -35,16 +34,21 @@ export function ValueCard(): ReactElement {
       <View>
         <Figure
           label="Total worth"
-          value={hasWorth ? formatMoney(worth.cents, currency) : null}
+          value={worth.isKnown ? formatMoney(worth.cents, currency) : null}
           variant="priceLarge"
         />
         <PriceRefreshStatus pricedAt={totals.pricedAt} />
       </View>
       <View style={styles.figures}>
-        <Figure label="Paid" value={formatMoney(paid.cents, currency)} />
+        <Figure
+          label="Paid"
+          value={paid.isKnown ? formatMoney(paid.cents, currency) : null}
+        />
         <Figure
           label="Difference"
-          value={hasWorth ? formatDifference(differenceCents, currency) : null}
+          value={
+            hasDifference ? formatDifference(differenceCents, currency) : null
+          }
           color={selectDifferenceColor(differenceCents)}
         />
         <View>

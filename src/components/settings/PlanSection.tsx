@@ -3,6 +3,7 @@ import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import ScanLine from 'lucide-react-native/icons/scan-line';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactElement } from 'react';
 
@@ -19,13 +20,31 @@ import { Notice } from '../common/Notice';
 import { SectionHeader } from '../common/SectionHeader';
 import { PLAN_TEXTS } from '../paywall/paywallTexts';
 import { StoreRequestNotice } from '../paywall/StoreRequestNotice';
+import { UpgradeCard } from '../paywall/UpgradeCard';
 
 export function PlanSection(): ReactElement {
   const entitlement = useEntitlement();
   const storeRequest = useStoreRequest();
+  const remainingCount = useRemainingFreeCount();
+  const navigation = useNavigation();
+
+  function openPaywall(): void {
+    // A purchase would contradict the result of an earlier restore.
+    storeRequest.reset();
+    navigation.navigate('Paywall', { reason: 'upgrade' });
+  }
+
   return (
     <>
       <SectionHeader title="Plan" />
+      {entitlement.tier === 'free' && (
+        <UpgradeCard
+          icon={Sparkles}
+          title="See plans"
+          description="Every car and every sale"
+          onPress={openPaywall}
+        />
+      )}
       <ListCard>
         {entitlement.tier === 'pro' ? (
           <ListRow
@@ -40,12 +59,20 @@ export function PlanSection(): ReactElement {
             value={PLAN_TEXTS[entitlement.plan].name}
           />
         ) : (
-          <FreePlanRow />
+          <ListRow
+            icon={ScanLine}
+            title="Free plan"
+            description={
+              remainingCount === undefined
+                ? undefined
+                : `${remainingCount} of ${FREE_IDENTIFICATION_LIMIT} identifications left`
+            }
+          />
         )}
         <ListRow
           icon={CreditCard}
           title="Manage subscription"
-          description={`Change or cancel in your ${STORE.name} account`}
+          description={`In your ${STORE.name} account`}
           actionIcon={ArrowUpRight}
           onPress={() => openHttpsUrl(STORE.subscriptionsUrl)}
         />
@@ -64,23 +91,5 @@ export function PlanSection(): ReactElement {
         <Notice tone="success" title="Castmark Pro restored" />
       )}
     </>
-  );
-}
-
-function FreePlanRow(): ReactElement {
-  const navigation = useNavigation();
-  const remainingCount = useRemainingFreeCount();
-  return (
-    <ListRow
-      icon={Sparkles}
-      title="Free plan"
-      description={
-        remainingCount === undefined
-          ? undefined
-          : `${remainingCount} of ${FREE_IDENTIFICATION_LIMIT} identifications left`
-      }
-      value="Get Pro"
-      onPress={() => navigation.navigate('Paywall', { reason: 'upgrade' })}
-    />
   );
 }

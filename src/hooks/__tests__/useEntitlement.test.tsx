@@ -56,7 +56,7 @@ describe('after the store reports an expiry', () => {
 
   test('the garage value is locked', () => {
     expect(
-      screen.getByLabelText('See your total worth with Castmark Pro'),
+      screen.getByLabelText('Castmark Pro: See your total worth'),
     ).toBeOnTheScreen();
   });
 

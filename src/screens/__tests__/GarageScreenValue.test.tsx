@@ -76,6 +76,29 @@ describe('with Pro', () => {
     expect(screen.getByLabelText('Total worth unknown')).toBeOnTheScreen();
   });
 
+  test('shows an unknown difference when no item has a price paid', async () => {
+    const services = await createGarageServices([{ paidEachCents: null }], {
+      scenario: { tier: 'pro' },
+    });
+    await cacheMedian(services.database, 'HKG12', 700);
+
+    await renderApp('Garage', { services });
+
+    expect(screen.getByLabelText('Difference unknown')).toBeOnTheScreen();
+  });
+
+  test('shows unknown totals, not zero, when no amount has an exchange rate', async () => {
+    const services = await createGarageServices([{ currency: 'EUR' }], {
+      scenario: { tier: 'pro', network: 'offline' },
+    });
+    await cacheMedian(services.database, 'HKG12', 700, { currency: 'EUR' });
+
+    await renderApp('Garage', { services });
+
+    expect(screen.getByLabelText('Total worth unknown')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Paid unknown')).toBeOnTheScreen();
+  });
+
   test('refreshes on request after a failure', async () => {
     const { scenario } = await renderGarage({ api: 'error' });
     scenario.updateState({ api: 'server' });
@@ -118,6 +141,15 @@ describe.each(['free', 'expired'] as const)('with the tier %p', tier => {
     expect(screen.getByText('See your total worth')).toBeOnTheScreen();
     expect(screen.queryByText(/\$14|unpriced/)).toBeNull();
     expect(screen.queryByLabelText(/\$14|unpriced/)).toBeNull();
+  });
+
+  test('shows the worth after a purchase from the locked header', async () => {
+    await renderGarage({ tier });
+
+    await pressControl('Castmark Pro: See your total worth');
+    await pressControl(/^Continue/);
+
+    expect(screen.getByLabelText('Total worth $20.00')).toBeOnTheScreen();
   });
 
   test('offers no sort by worth', async () => {

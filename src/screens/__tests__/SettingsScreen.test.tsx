@@ -30,6 +30,28 @@ test('reports a restore that finds no plan', async () => {
   expect(screen.getByText('Nothing to restore')).toBeOnTheScreen();
 });
 
+test('a restore that finds no plan ends a cached plan', async () => {
+  const { scenario } = await renderApp('Settings', {
+    scenario: { tier: 'pro' },
+  });
+  scenario.updateState({ tier: 'expired' });
+
+  await pressControl('Restore purchases');
+
+  expect(screen.getByText('Free plan')).toBeOnTheScreen();
+});
+
+test('a purchase replaces the result of an earlier restore', async () => {
+  await renderApp('Settings');
+  await pressControl('Restore purchases');
+
+  await pressControl('Castmark Pro: See plans');
+  await pressControl(/^Continue/);
+
+  expect(screen.getByText(/^Paid through/)).toBeOnTheScreen();
+  expect(screen.queryByText('Nothing to restore')).toBeNull();
+});
+
 test('keeps the display currency across a restart', async () => {
   const services = await renderApp('Settings');
   await selectEuro();
