@@ -33,5 +33,5 @@ export function PaywallHeader({
 
 const styles = StyleSheet.create({
   header: { gap: 2 },
-  artwork: { alignSelf: 'center', width: 270, marginBottom: 6 },
+  artwork: { alignSelf: 'center', width: 236 },
 });

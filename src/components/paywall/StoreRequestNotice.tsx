@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { useStoreRequest } from '../../hooks/usePurchase';
-import { Notice } from '../common/Notice';
+import { Notice, type NoticeProps } from '../common/Notice';
 import { describeFailure, RESULT_NOTICES } from './paywallTexts';
 
 export interface StoreRequestProps {
@@ -16,5 +17,11 @@ export function StoreRequestNotice({
     return <Notice {...describeFailure(storeRequest.variables)} />;
   }
   const notice = storeRequest.data && RESULT_NOTICES[storeRequest.data.status];
-  return notice ? <Notice {...notice} /> : null;
+  return notice ? <AnnouncedNotice {...notice} /> : null;
+}
+
+/** `Notice` itself does not announce the info tone to screen readers. */
+function AnnouncedNotice(notice: NoticeProps): ReactElement {
+  useAnnouncement(notice.title);
+  return <Notice {...notice} />;
 }

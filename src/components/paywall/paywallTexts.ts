@@ -32,7 +32,7 @@ export const RESULT_NOTICES: Record<StoreResult['status'], NoticeProps | null> =
     pending: {
       icon: Clock,
       title: 'Waiting for approval',
-      message: 'Pro unlocks by itself once the purchase is approved.',
+      message: "Reopen Castmark once it's approved.",
     },
     cancelled: {
       title: 'Purchase cancelled',
@@ -54,7 +54,7 @@ export function describeFailure(request: StoreRequest): NoticeProps {
     : {
         tone: 'error',
         title: "The purchase didn't go through",
-        message: 'Try again. If you were charged, tap Restore purchases.',
+        message: 'Charged anyway? Tap Restore.',
       };
 }
 

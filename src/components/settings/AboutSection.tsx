@@ -25,7 +25,7 @@ export function AboutSection(): ReactElement {
         <ListRow
           icon={ShieldCheck}
           title="What leaves your phone"
-          description="No account. Your garage stays on this phone."
+          description="No account, no ads"
           onPress={() => navigation.navigate('Legal', { topic: 'privacy' })}
         />
         <ListRow

@@ -42,7 +42,7 @@ export function CurrencySection(): ReactElement {
         <Notice
           tone="error"
           title="Couldn't save the currency"
-          message="Free up some storage and try again."
+          message="Free up some space on your phone, then try again."
         />
       )}
       {isSheetOpen && settings && (
