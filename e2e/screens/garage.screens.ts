@@ -15,11 +15,17 @@ import {
   EMPTY_GARAGE_TEXT,
   fillForm,
   getField,
+  getRow,
   swipeRowLeft,
 } from '../support/garage';
 
 async function captureState(page: Page, name: string, text: string | RegExp) {
   await expectText(page, text);
+  await captureScreen(page, `garage-${name}`);
+}
+
+async function captureSkeleton(page: Page, name: string, label: string) {
+  await page.getByRole('progressbar', { name: label }).waitFor();
   await captureScreen(page, `garage-${name}`);
 }
 
@@ -96,6 +102,56 @@ test('list', async ({ page }) => {
   await updateScenario(page, { disk: 'working' });
   await pressControl(page, 'Try again');
   await captureState(page, 'deleted', 'Undo');
+});
+
+test('consecutive deletions', async ({ page }) => {
+  await addItems(page, { HKG12: {}, HKG27: {}, HKL08: {} });
+  await openScreen(page, 'Garage');
+  for (const toyNumber of ['HKL08', 'HKG27']) {
+    await swipeRowLeft(page, toyNumber);
+    await pressControl(page, /^Delete /);
+    await getRow(page, toyNumber).waitFor({ state: 'hidden' });
+  }
+  await captureState(page, 'deleted-twice', 'Deleted Volvo');
+});
+
+test('read error and loading list', async ({ page }) => {
+  await openScreen(page, 'Scan');
+  await expectText(page, 'free left');
+  await updateScenario(page, { disk: 'unreadable' });
+  await pressControl(page, 'Garage', 'tab');
+  await captureState(page, 'read-error', "Couldn't read your garage");
+
+  await updateScenario(page, { disk: 'delay' });
+  await captureSkeleton(page, 'loading', 'Loading garage');
+});
+
+test('loading value and form', async ({ page }) => {
+  await addItems(page, { HKL08: {} });
+  await openScreen(page, 'Garage');
+  await expectText(page, 'See your total worth');
+  await updateScenario(page, { disk: 'delay', tier: 'pro' });
+  await captureSkeleton(page, 'pro-loading', 'Loading garage value');
+
+  await pressControl(page, /^Edit /);
+  await captureSkeleton(page, 'form-loading', 'Loading car');
+});
+
+test('value header in another currency', async ({ page }) => {
+  await page.route('**/exchange-rates', route => route.abort());
+  await addItems(page, { HKG12: { condition: 'Loose', paidEach: '3.50' } });
+  await openScreen(page, 'Garage', { tier: 'pro' });
+  await pressControl(page, 'Settings');
+  await pressControl(page, /^Display currency/);
+  await pressControl(page, 'Euro (EUR)', 'radio');
+  await pressControl(page, 'Back');
+  await captureState(page, 'pro-no-rate', 'for lack of an exchange rate');
+
+  await page.unrouteAll();
+  await addItems(page, { HKL08: { quantity: '999', paidEach: '100000' } });
+  await openScreen(page, 'Garage', { tier: 'pro' });
+  await expectText(page, 'Sold prices as of');
+  await captureState(page, 'pro-converted', 'Converted at');
 });
 
 test('value header', async ({ page }) => {
