@@ -34,6 +34,7 @@ def test_second_car_marks_a_lot(get_rejection_reason, suffix):
         "/Mainline",
         "w/ matching mainline",
         "& standard",
+        "and regular TH",
         "and non STH",
         "long & short card",
     ],
@@ -43,7 +44,7 @@ def test_second_version_marks_a_lot(get_rejection_reason, suffix):
 
 
 @pytest.mark.parametrize(
-    "suffix", ["custom", "wheel swapped", "repainted", "resealed", "style", "replica"]
+    "suffix", ["custom", "wheel swapped", "repainted", "resealed", "rechromed", "style", "replica"]
 )
 def test_modification_marks_a_custom(get_rejection_reason, suffix):
     assert get_rejection_reason(suffix) == "custom"

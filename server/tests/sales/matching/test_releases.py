@@ -25,6 +25,8 @@ UNIQUE_CASES = {
     "copyright year with a chase claim": ("2025 Ford Mustang GTD STH", "JJM16"),
     "model year that the name lacks": ("1999 Nissan Skyline GT-R R34 red", "DHP63"),
     "model year repeated as release year": ("2020 Mainline 2020 Ram 1500 Rebel", "GHB31"),
+    "short release year": ("Treasure Hunts '07 '69 Pontiac GTO", "K7612"),
+    "rubber tires on an early Treasure Hunt": ("'67 Camaro Treasure Hunt Real Riders", "13351"),
     "related make": ("2020 Dodge Ram 1500 Rebel white", "HTC52"),
     "similar color": ("2025 Ford Mustang GTD silver", "HYW19"),
     "color of a part": ("Volvo P1800 Gasser green red interior", "HKG27"),
@@ -47,6 +49,7 @@ AMBIGUOUS_CASES = {
     "other collector number": "2026 '82 Toyota Supra 12/250",
     "other number in the series": "'87 Buick Regal GNX Boulevard #12",
     "other series": "2026 '82 Toyota Supra Boulevard",
+    "second series beside a chase claim": "'87 Buick Regal GNX Treasure Hunt + Boulevard",
     "other store": "2015 '55 Chevy Bel Air Gasser Target exclusive",
     "rubber tires on a mainline": "2026 Ford Mustang GTD real riders",
     "Super paint on a mainline": "2026 Ford Mustang GTD spectraflame blue",
@@ -115,6 +118,14 @@ def test_longer_name_excludes_the_name_that_it_contains():
     classifier = TitleClassifier(build_catalog(castings, releases))
 
     assert classifier.classify_title("Hot Wheels 2020 Porsche 911 Rallye", "New").release is None
+
+
+def test_name_that_ends_in_custom_after_a_qualifier_is_no_custom():
+    catalog = build_catalog([build_casting(name="Toyota Supra (A60) Custom")], [build_release()])
+
+    result = TitleClassifier(catalog).classify_title("Hot Wheels Toyota Supra A60 Custom", "New")
+
+    assert result.rejection_reason is None
 
 
 def test_retired_release_is_not_a_candidate():

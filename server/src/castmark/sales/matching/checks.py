@@ -5,6 +5,7 @@ A check returns the title words that the attribute explains, or None if the titl
 
 from collections.abc import Callable, Set
 
+from castmark.catalog.normalization.lines import FIRST_SUPER_YEAR
 from castmark.sales.matching.candidate import Candidate
 from castmark.sales.matching.claims import Claims
 from castmark.sales.matching.exclusions import mentions_pack
@@ -146,7 +147,8 @@ def check_series(claims: Claims, candidate: Candidate) -> Evidence:
     if not has_key_phrase and all(map(other_words.isdisjoint, mentions.values())):
         return NO_WORDS
     if _is_confirmed(claims, candidate):
-        return NO_WORDS
+        # "Treasure Hunt + Red Edition" is two cars.
+        return None if has_key_phrase and "and" in claims.words else NO_WORDS
     is_described = check_color(claims, candidate) and (
         "zamac" in claims.color_words or check_year(claims, candidate)
     )
@@ -159,10 +161,12 @@ def check_product_line(claims: Claims, candidate: Candidate) -> Evidence:
     words = (claims.words & PRODUCT_LINE_WORDS) - series.words
     is_redline, is_collector_car = candidate.is_redline, candidate.is_collector_car
     is_premium = release.line == "premium" or candidate.has_rubber_tires or is_collector_car
+    # Many of these have rubber tires that their wheel code does not show.
+    is_early_treasure_hunt = candidate.chase_kind == "TH" and candidate.year < FIRST_SUPER_YEAR
     is_valid_by_word = {
         "mainline": release.line == "mainline" or candidate.collector_number is not None,
         "premium": is_premium,
-        "realriders": is_premium,
+        "realriders": is_premium or is_early_treasure_hunt,
         "spectraflame": is_premium or "spectraflame" in candidate.color.words,
         "redline": is_redline or is_collector_car or "RL" in (release.wheel_type or ""),
         "rlc": is_collector_car,
@@ -174,7 +178,8 @@ def check_store(claims: Claims, candidate: Candidate) -> Evidence:
     store_words = claims.words & STORE_WORDS
     if not store_words:
         return NO_WORDS
-    if "zamac" in candidate.color.words and "walmart" not in store_words:
+    is_walmart_zamac = "zamac" in candidate.color.words and not candidate.is_collector_car
+    if is_walmart_zamac and "walmart" not in store_words:
         return None
     if "rededition" in candidate.series.phrases and "target" not in store_words:
         return None

@@ -46,9 +46,9 @@ _UNSUPPORTED_PATTERN = _compile_phrases(
 )
 _CUSTOM_PATTERN = _compile_phrases(
     r"customs?|customi[sz]ed|kustom|wheel ?swap\w*|swap(?:s|ped)?|re ?paint(?:ed)?|hand ?painted",
-    r"restored|restoration|resto|touch(?:ed)? ?ups?|re ?(?:sealed|carded|glued)|code (?:3|three)",
+    r"restored|restoration|resto|touch(?:ed)? ?ups?|re ?(?:sealed|carded|glued|chromed)",
     r"repro|reproduction|replica card|tribute|fake|bootleg|hand ?made",
-    r"s?th (?:style|look|inspired|replica)",
+    r"code (?:3|three)|s?th (?:style|look|inspired|replica)",
     r"modded|drilled|detailed|weathered|lowered|upgraded|3d printed|ooak|one of a kind|1of1",
 )
 _LOT_PATTERN = _compile_phrases(
@@ -61,7 +61,7 @@ _LOT_PATTERN = _compile_phrases(
     r"(?:sealed|full|master|unopened) case(?! [a-q] )|(?:long|short) (?:card )?and (?:long|short)",
     r"(?<!tri )(?:two|three|four|five|six|ten)(?! tone| door| wheel| spoke)",
     r"(?:and|plus|with) (?:the |a |\d )?(?:bonus|extras?|more)",
-    rf"(?:and|plus|with) (?:\w+ ){{0,2}}{_REGULAR_VERSION}(?! th| card| wear| ship)",
+    rf"(?:and|plus|with) (?:\w+ ){{0,2}}{_REGULAR_VERSION}(?! card| wear| ship)",
     r"(?:mainline|regular|reg) (?:and|plus) super|(?:and|plus|with) (?:the |a |\d )?s?th",
     rf"(?<=^ )(?!\d\d){_COUNT}|complete(?! with)|others?|(?<! [a-q] )case with",
     r"(?:includes|including)(?! (?:a |free )?(?:protect|clamshell|case))",
@@ -116,6 +116,7 @@ def _collect_name_words(mentions: Mentions) -> set[str]:
 
 def _is_custom_name(title: Title, match: NameMatch) -> bool:
     """Return whether "custom" occurs once, and on the side of the name where the casting has it."""
-    is_prefix = match.name.ordered_words[-1] != "custom"
+    main_words = [word for word in match.name.ordered_words if word in match.name.main_words]
+    is_prefix = main_words[-1] != "custom"
     pairs = [("custom", word) if is_prefix else (word, "custom") for word in match.title_words]
     return title.words.count("custom") == 1 and any(pair in title.word_pairs for pair in pairs)

@@ -9,11 +9,13 @@ from castmark.sales.matching.vocabulary import (
     DESCRIPTIVE_WORDS,
     GENERIC_WORDS,
     GROUP_BY_MAKE,
+    MAKE_WORDS,
     MINOR_WORDS,
 )
 from castmark.sales.matching.words import split_words
 
-_MODEL_YEAR_PATTERN = re.compile(r"['’‘](\d\d) (?!hot ?wheels)", re.IGNORECASE)
+# In "Treasure Hunts '11 '58 Impala", only '58 is a model year.
+_MODEL_YEAR_PATTERN = re.compile(r"['’‘](\d\d) (?!hot ?wheels|\W)", re.IGNORECASE)
 # "#145 #146" and "1/5, 2/5".
 _NUMBER_LIST_PATTERN = re.compile(r"#\d{2,3}[ ,&+]+#\d{2,3}\b(?!/)|\d/(\d+)[ ,&+]+\d+/\1\b")
 _LIST_SEPARATOR_PATTERN = re.compile(r",(?!\d{3}\b)| / ")
@@ -69,9 +71,10 @@ def _has_one_number(mentions: Mentions) -> bool:
 
 def _has_second_number(mentions: Mentions) -> bool:
     text = mentions.title.original_text
+    release_years = {word[2:] for word in mentions.title.year_words}
     return (
         len(mentions.toy_number_words) > 1
-        or len(set(_MODEL_YEAR_PATTERN.findall(text))) > 1
+        or len(set(_MODEL_YEAR_PATTERN.findall(text)) - release_years) > 1
         or _NUMBER_LIST_PATTERN.search(text) is not None
     )
 
@@ -95,7 +98,8 @@ def _is_second_name(match: NameMatch, mentions: Mentions) -> bool:
         return False
     own_makes = best_match.name.make_groups
     has_other_make = own_makes and not match.name.make_groups <= own_makes
-    if has_other_make and match.name.distinctive_words <= title.word_set - best_match.title_words:
+    model_words = match.name.main_words - MAKE_WORDS - {match.name.model_year_word}
+    if has_other_make and model_words <= title.word_set - best_match.title_words:
         return True
     return _is_separate_complete_name(match, best_match, title)
 

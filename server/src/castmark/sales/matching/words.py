@@ -51,6 +51,7 @@ _PATTERN_BY_CANONICAL_WORD = {
     "oldsmobile": r"olds",
     "gtr": r"gt r",
     "pickup": r"pick up",
+    "woodie": r"woody",
     "first": r"1st",
     "edition": r"editions",
     "exclusive": r"excl|exclusives?",
