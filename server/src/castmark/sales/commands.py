@@ -1,5 +1,6 @@
 """The `castmark sales` commands."""
 
+import gc
 import os
 import sys
 from collections.abc import Iterator
@@ -20,6 +21,8 @@ from castmark.sales.importing.report import ReportWriter
 MAX_PROCESS_COUNT = 4
 # Forking is unsafe on macOS and unavailable on Windows.
 PROCESS_COUNT = min(os.cpu_count() or 1, MAX_PROCESS_COUNT) if sys.platform == "linux" else 1
+# At the default threshold, the garbage collector rescans the catalog many times while it loads.
+GARBAGE_COLLECTION_THRESHOLD = 100_000
 
 sales_cli = typer.Typer(no_args_is_help=True, help="Import completed sales.")
 
@@ -40,6 +43,7 @@ def import_sales_file(
         raise OperatorError(f"{file} is not a regular file. Save the sales to a file first.")
     if report_path and report_path.exists() and report_path.samefile(file):
         raise OperatorError(f"--report would overwrite {file}. Choose another path.")
+    gc.set_threshold(GARBAGE_COLLECTION_THRESHOLD)
     with (
         open_transaction() as session,
         _open_report(report_path) if report_path else nullcontext() as report,
