@@ -18,4 +18,8 @@ fi
 export CLI_PATH="$PWD/node_modules/expo/bin/cli"
 export BUNDLE_COMMAND=export:embed
 export ENTRY_FILE="$PWD/index.js"
+
+# With a source map, hermesc omits its debug information from the bytecode.
+export SOURCEMAP_FILE="$PWD/build/main.jsbundle.map"
+
 node_modules/react-native/scripts/react-native-xcode.sh

@@ -92,6 +92,7 @@ function checkReleaseBundle(platform: Platform, outputDirectory: string): void {
   runCommand(HERMESC_PATH, [
     '-emit-binary',
     '-O',
+    '-output-source-map',
     '-w',
     `-out=${bytecodePath}`,
     bundlePath,
