@@ -32,7 +32,7 @@ export const RESULT_NOTICES: Record<StoreResult['status'], NoticeProps | null> =
     pending: {
       icon: Clock,
       title: 'Waiting for approval',
-      message: "Reopen Castmark once it's approved.",
+      message: 'Reopen Castmark once approved.',
     },
     cancelled: {
       title: 'Purchase cancelled',
@@ -40,7 +40,7 @@ export const RESULT_NOTICES: Record<StoreResult['status'], NoticeProps | null> =
     },
     nothingToRestore: {
       title: 'Nothing to restore',
-      message: `This ${STORE.name} account has no active Pro plan.`,
+      message: `No plan on this ${STORE.name} account.`,
     },
   };
 
