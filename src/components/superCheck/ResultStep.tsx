@@ -30,9 +30,9 @@ import { ResultHeader } from './ResultHeader';
 import { describeReason, RESULT_TITLES } from './resultText';
 import { VersionComparison } from './VersionComparison';
 
-const SUPER_MATCH_NOTE = 'But your answers match its Super version.';
+const SUPER_MATCH_NOTE = 'But your answers match its Super.';
 
-const SUPER_POSSIBLE_NOTE = 'But your car could still be its Super version.';
+const SUPER_POSSIBLE_NOTE = 'But your car could still be its Super.';
 
 const SAVE_ERROR_TITLE = "Couldn't save this check";
 
