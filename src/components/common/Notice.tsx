@@ -50,15 +50,17 @@ export function Notice({
       style={[styles.notice, { backgroundColor: applyOpacity(color, 0.1) }]}
     >
       <Icon size={sizes.icon} color={color} />
-      <View accessible style={styles.text}>
-        <AppText variant="captionStrong">{title}</AppText>
-        {message !== undefined && (
-          <AppText variant="caption" color="textSecondary">
-            {message}
-          </AppText>
-        )}
+      <View style={styles.content}>
+        <View accessible style={styles.text}>
+          <AppText variant="captionStrong">{title}</AppText>
+          {message !== undefined && (
+            <AppText variant="caption" color="textSecondary">
+              {message}
+            </AppText>
+          )}
+        </View>
+        {action && <Button variant="link" {...action} />}
       </View>
-      {action && <Button variant="link" {...action} />}
     </View>
   );
 }
@@ -71,5 +73,13 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     borderRadius: radii.card,
   },
-  text: { flex: 1, paddingVertical: spacing.md },
+  // The action wraps below the text if it would leave less than `flexBasis`.
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+  },
+  text: { flexGrow: 1, flexBasis: 140, paddingVertical: spacing.md },
 });
