@@ -44,6 +44,7 @@ export function buildPriceHistory({
     loose.comps.length > carded.comps.length ? loose : carded;
   const comps = [carded, loose]
     .flatMap(group => restateComps(group, currency))
+    .map(comp => ({ ...comp, isTrimmed: false }))
     .sort(compareNewestFirst);
   return {
     currency,

@@ -8,7 +8,7 @@ function buildHistory(...sales: Sale[][]) {
 
 beforeEach(() => jest.setSystemTime(Date.parse('2027-01-09T12:00:00Z')));
 
-test('has no months without sales', () => {
+test('has no months when there are no sales', () => {
   expect(buildHistory().months).toEqual([]);
 });
 
@@ -43,6 +43,12 @@ test('counts the sales that the range trims', () => {
   );
 
   expect(months[0]?.medians.carded?.saleCount).toBe(10);
+});
+
+test('marks no sale as trimmed', () => {
+  const { comps } = buildHistory(buildSales(Array(10).fill(500)));
+
+  expect(comps.filter(comp => comp.isTrimmed)).toEqual([]);
 });
 
 test('never puts two currencies on one axis', () => {
