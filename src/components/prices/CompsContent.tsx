@@ -44,7 +44,7 @@ export function CompsContent({
         value={condition}
         onChange={setCondition}
       />
-      <RangeCards groups={[prices]} />
+      {prices.comps.length > 0 && <RangeCards groups={[prices]} />}
     </SaleList>
   );
 }
