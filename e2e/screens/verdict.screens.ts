@@ -4,6 +4,7 @@ import { buildSales } from '../../dev/testing/saleFixture';
 import {
   expectText,
   openReleaseScreen,
+  openScreen,
   scrollToText,
   test,
   updateScenario,
@@ -73,6 +74,19 @@ test('verdicts with few or no sales', async ({ page }) => {
   await openReleaseScreen(page, 'Verdict', '13351', { api: 'empty' });
   await expectText(page, 'Not enough sales');
   await captureScreen(page, 'verdict-treasure-hunt-no-sales');
+});
+
+test('verdict of a year with incomplete lists', async ({ page }) => {
+  await page.clock.setSystemTime('2027-01-09');
+  await openReleaseScreen(page, 'Verdict', 'JNY29', { api: 'empty' });
+  await expectText(page, 'Treasure Hunt: not so far');
+  await captureScreen(page, 'verdict-incomplete-list');
+});
+
+test('verdict of an unknown release', async ({ page }) => {
+  await openScreen(page, 'Verdict', { params: { releaseId: 'unknown' } });
+  await expectText(page, "Couldn't open this release");
+  await captureScreen(page, 'verdict-unknown-release');
 });
 
 test('verdict with a long name and wide amounts', async ({ page }) => {
