@@ -1,3 +1,4 @@
+import { describeQuotaCost } from '../../domain/quotaText';
 import type { SuggestedRelease } from '../../domain/suggestion';
 
 /** Says which text in the photo led to a suggestion. */
@@ -30,10 +31,5 @@ export function describeFreeTierCost(
     return 'Reopening a car within 24 hours is free.';
   }
   const choice = freeCount > 0 ? 'Choosing a new one' : 'Choosing one';
-  if (remainingCount === 0) {
-    return `No free identifications left. ${choice} needs Pro.`;
-  }
-  return remainingCount === 1
-    ? `${choice} uses your last free identification.`
-    : `${choice} uses 1 of your ${remainingCount} free identifications.`;
+  return describeQuotaCost(choice, remainingCount);
 }

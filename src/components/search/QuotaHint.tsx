@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, sizes, spacing } from '../../constants/theme';
+import { describeQuotaCost } from '../../domain/quotaText';
 import { useIsPro } from '../../hooks/useEntitlement';
 import { useRemainingFreeCount } from '../../hooks/useQuota';
 import { AppText } from '../common/AppText';
@@ -24,19 +25,10 @@ export function QuotaHint({
     <View style={styles.hint}>
       <Ticket size={sizes.icon} color={colors.accent} />
       <AppText variant="caption" color="textSecondary" style={styles.text}>
-        {`${freeActivity} is free. ${describeCost(remainingCount)}`}
+        {`${freeActivity} is free. ${describeQuotaCost('Opening a release', remainingCount)}`}
       </AppText>
     </View>
   );
-}
-
-function describeCost(remainingCount: number): string {
-  if (remainingCount <= 0) {
-    return 'No free identifications left. Opening a release needs Pro.';
-  }
-  return remainingCount === 1
-    ? 'Opening a release uses your last free identification.'
-    : `Opening a release uses 1 of your ${remainingCount} free identifications.`;
 }
 
 const styles = StyleSheet.create({
