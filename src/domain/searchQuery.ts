@@ -1,5 +1,5 @@
 import { COLOR_FAMILIES, type ColorFamily } from './catalog';
-import { isFullYear } from './searchTerms';
+import { isFullYear, removeDebutYear } from './searchTerms';
 import { splitWords } from './searchText';
 
 /** What a search text can mean. A release matches by toy number or by name. */
@@ -9,6 +9,8 @@ export interface SearchQuery {
   /** A word that the release's year can match instead of its name. */
   year?: number;
   /** A word that the release's color can match instead of its name. */
+  colorWord?: string;
+  /** The family that `colorWord` names. */
   colorFamily?: ColorFamily;
 }
 
@@ -27,25 +29,33 @@ const SUPER_SUFFIX = 'S';
 const BRAND_PATTERN = /^\W*hot ?wheels\W+(?=\w)/i;
 
 export function parseSearchText(text: string): SearchQuery {
-  const words = splitWords(text.replace(BRAND_PATTERN, ''));
+  const words = splitWords(removeDebutYear(text).replace(BRAND_PATTERN, ''));
   const toyNumber = findToyNumber(text);
   const yearWord = words.find(isFullYear);
+  const colorWord = words.find(findColorFamily);
   return {
     words,
     toyNumbers: toyNumber ? [toyNumber, toyNumber + SUPER_SUFFIX] : [],
     year: yearWord === undefined ? undefined : Number(yearWord),
-    colorFamily: COLOR_FAMILIES.find(family => words.includes(family)),
+    colorWord,
+    colorFamily: findColorFamily(colorWord),
   };
 }
 
 /** Returns the words that a casting's names must match: at least one, longest first. */
 export function selectRequiredWords(query: SearchQuery): string[] {
   const nameWords = query.words.filter(
-    word => word !== query.colorFamily && word !== query.year?.toString(),
+    word => word !== query.colorWord && word !== query.year?.toString(),
   );
   return [...(nameWords.length > 0 ? nameWords : query.words)].sort(
     (a, b) => b.length - a.length,
   );
+}
+
+function findColorFamily(word: string | undefined): ColorFamily | undefined {
+  return word === 'grey'
+    ? 'gray'
+    : COLOR_FAMILIES.find(family => family === word);
 }
 
 function findToyNumber(text: string): string | undefined {

@@ -20,12 +20,22 @@ const CHASSIS_CODE_PATTERN = /^[a-z]+([a-z]\d\d)$/;
 
 const FULL_YEAR_PATTERN = /^(?:19|20)(\d\d)$/;
 
+const DEBUT_YEAR_PATTERN = /\(\d{4}\)/;
+
 /** The highest two-digit model year that belongs to this century. */
 const MAX_RECENT_MODEL_YEAR = 29;
 
+/**
+ * Removes the suffix by which the wiki distinguishes castings of one name, as in
+ * "'55 Chevy (2006)". It is neither the model year nor the year of a release.
+ */
+export function removeDebutYear(name: string): string {
+  return name.replace(DEBUT_YEAR_PATTERN, '');
+}
+
 /** Returns the terms of `name`. A typed word matches each term that starts with it. */
 export function buildSearchTerms(name: string): string[] {
-  const words = splitWords(name.replace(/&/g, ' and '));
+  const words = splitWords(removeDebutYear(name).replace(/&/g, ' and '));
   const parts = words.join(' ').match(/[a-z]+|\d+/g) ?? [];
   return [
     ...new Set([
@@ -49,7 +59,7 @@ export function buildExactKey(words: string[]): string {
 
 /** Returns the keys of the texts that are exactly `name`: "deora ii" and "deora 2". */
 export function listExactKeys(name: string): string[] {
-  const words = splitWords(name);
+  const words = splitWords(removeDebutYear(name));
   return [buildExactKey(words), buildExactKey(words.map(getAlternativeWord))];
 }
 

@@ -40,6 +40,9 @@ const ENTRIES = [
   buildEntry('K7612', "'69 Pontiac GTO", 2007),
   buildEntry('K7612S', "'69 Pontiac GTO", 2007),
   buildEntry('DJF85', 'Volkswagen Drag Bus', 2016),
+  buildEntry('J3434', "'55 Chevy (2006)", 2006),
+  buildEntry('HCV05', "'55 Chevy (2006)", 2022, { colorFamily: 'gray' }),
+  buildEntry('HKC98', "'55 Chevy Panel", 2023),
 ];
 
 let database: Database;
@@ -102,6 +105,7 @@ describe('by name', () => {
     ['twin mill 2', ['P1800', 'HKK10']],
     ['2023 supra', ['HKL08']],
     ['blue camaro', ['GHC10']],
+    ['grey chevy', ['HCV05']],
   ])('%p finds %p without a correction', async (text, expected) => {
     const { releases, correctedText } = await searchText(text);
 
@@ -119,6 +123,19 @@ describe('by name', () => {
 
   test('lists the color that a card name states first', async () => {
     expect(await findToyNumbers('Gold Passion')).toEqual(['13350', 'HTF22']);
+  });
+});
+
+describe('a casting name with a debut year', () => {
+  test.each(['55 chevy', "'55 Chevy (2006)"])(
+    'is an exact match of %p',
+    async text => {
+      expect(await findToyNumbers(text)).toEqual(['HCV05', 'J3434', 'HKC98']);
+    },
+  );
+
+  test('matches that year only in the releases of that year', async () => {
+    expect(await findToyNumbers('2006 chevy')).toEqual(['J3434']);
   });
 });
 

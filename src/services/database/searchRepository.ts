@@ -166,7 +166,7 @@ function buildCastingSelect(query: SearchQuery, bindValue: BindValue): string {
   return `
     SELECT casting_id,
       ${matchAbsence(query.year?.toString())} AS lacks_year,
-      ${matchAbsence(query.colorFamily)} AS lacks_color,
+      ${matchAbsence(query.colorWord)} AS lacks_color,
       CASE
         WHEN ${matchTerms('name_terms', exactKeys)} THEN ${RANKS.exactName}
         WHEN ${matchTerms('name_terms', query.words)} THEN ${RANKS.nameWords}
