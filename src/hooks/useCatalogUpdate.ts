@@ -1,7 +1,6 @@
 import {
   useMutation,
   useQuery,
-  useQueryClient,
   type UseMutationResult,
 } from '@tanstack/react-query';
 import { useEffect } from 'react';
@@ -17,6 +16,7 @@ import {
 import { logRecoverableError } from '../services/logging';
 import { queryRoots } from './queryClient';
 import { useIsForeground, useIsOnline } from './useDeviceState';
+import { useReloadCatalog } from './useSearch';
 
 /** Returns the installed catalog's version and size, or undefined while loading. */
 export function useCatalogStatus(): CatalogStatus | undefined {
@@ -35,15 +35,14 @@ export function useCatalogUpdate(): UseMutationResult<
   void
 > {
   const services = useServices();
-  const queryClient = useQueryClient();
+  const reloadCatalog = useReloadCatalog();
   return useMutation({
     // The mutations of one scope run in sequence, also across components.
     scope: { id: 'catalogUpdate' },
     mutationFn: () => updateCatalog(services),
     async onSuccess({ hasNewVersion }) {
       if (hasNewVersion) {
-        queryClient.invalidateQueries({ queryKey: [queryRoots.garage] });
-        await queryClient.invalidateQueries({ queryKey: [queryRoots.catalog] });
+        await reloadCatalog();
       }
     },
     onError: error => logRecoverableError(error),

@@ -2,6 +2,7 @@ import {
   keepPreviousData,
   useInfiniteQuery,
   useQuery,
+  useQueryClient,
   type InfiniteData,
   type UseInfiniteQueryResult,
   type UseQueryResult,
@@ -59,8 +60,6 @@ export function useRecentReleases(): UseQueryResult<Release[]> {
       const ids = await loadRecentReleaseIds(database, RECENT_RELEASE_COUNT);
       return loadReleases(database, ids);
     },
-    // A catalog update changes these releases without invalidating this root.
-    staleTime: 0,
   });
 }
 
@@ -78,8 +77,17 @@ export function useCatalogYearRange(): YearRange | null | undefined {
   return useQuery({
     queryKey: [queryRoots.catalog, 'yearRange'],
     queryFn: () => loadCatalogYearRange(database),
-    throwOnError: true,
   }).data;
+}
+
+/** Returns a function that reloads each query whose data includes releases. */
+export function useReloadCatalog(): () => Promise<void> {
+  const queryClient = useQueryClient();
+  return () => {
+    queryClient.invalidateQueries({ queryKey: [queryRoots.garage] });
+    queryClient.invalidateQueries({ queryKey: [queryRoots.identifications] });
+    return queryClient.invalidateQueries({ queryKey: [queryRoots.catalog] });
+  };
 }
 
 function joinPages({

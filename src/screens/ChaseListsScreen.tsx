@@ -32,7 +32,7 @@ export function ChaseListsScreen({
 
   function renderContent(): ReactElement {
     if (chaseQuery.isError) {
-      return <CatalogReadError onRetry={chaseQuery.refetch} />;
+      return <CatalogReadError />;
     }
     if (chaseQuery.isPending) {
       return (

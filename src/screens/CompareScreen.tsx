@@ -24,9 +24,7 @@ export function CompareScreen({
           <Skeleton label="Loading releases" blockHeight={96} blockCount={4} />
         </ScrollContent>
       )}
-      {releasesQuery.isError && (
-        <CatalogReadError onRetry={releasesQuery.refetch} />
-      )}
+      {releasesQuery.isError && <CatalogReadError />}
       {releasesQuery.isSuccess && (
         <>
           <ComparisonTable

@@ -53,7 +53,7 @@ export function SearchScreen({
 
   function renderContent(): ReactElement {
     if (search.isError) {
-      return <CatalogReadError onRetry={search.refetch} />;
+      return <CatalogReadError />;
     }
     if (!search.data) {
       return (

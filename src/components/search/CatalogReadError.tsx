@@ -1,16 +1,12 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactElement } from 'react';
 
+import { useReloadCatalog } from '../../hooks/useSearch';
 import { EmptyState } from '../common/EmptyState';
 import { ScrollContent } from '../common/ScrollContent';
 
-interface CatalogReadErrorProps {
-  onRetry: () => void;
-}
-
-export function CatalogReadError({
-  onRetry,
-}: CatalogReadErrorProps): ReactElement {
+export function CatalogReadError(): ReactElement {
+  const reloadCatalog = useReloadCatalog();
   return (
     <ScrollContent>
       <EmptyState
@@ -19,7 +15,7 @@ export function CatalogReadError({
         colorFamily="orange"
         title="Couldn't read the catalog"
         message="If it keeps happening, close Castmark and open it again."
-        actions={[{ label: 'Try again', onPress: onRetry }]}
+        actions={[{ label: 'Try again', onPress: reloadCatalog }]}
       />
     </ScrollContent>
   );

@@ -16,6 +16,7 @@ import { ScrollContent } from '../common/ScrollContent';
 import { SectionHeader } from '../common/SectionHeader';
 import { Skeleton } from '../common/Skeleton';
 import { RELEASE_ROW_HEIGHT } from '../release/ReleaseRow';
+import { CatalogReadError } from './CatalogReadError';
 import { QuotaHint } from './QuotaHint';
 import { SelectableReleaseRow } from './SelectableReleaseRow';
 
@@ -47,6 +48,9 @@ export function SearchStartView({
   const chaseQuery = useChaseReleases(currentYear - 1, currentYear);
   const supers = selectLatestSupers(chaseQuery.data ?? []);
 
+  if (recentQuery.isError || chaseQuery.isError) {
+    return <CatalogReadError />;
+  }
   if (recentQuery.isPending || chaseQuery.isPending) {
     return (
       <ScrollContent>

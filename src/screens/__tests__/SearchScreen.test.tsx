@@ -44,6 +44,19 @@ describe('the first view', () => {
     expect(screen.getByText('Recent')).toBeOnTheScreen();
     expect(screen.getByText('Volvo P1800 Gasser')).toBeOnTheScreen();
   });
+
+  test('loads on retry after failed reads', async () => {
+    const { database } = await renderApp('Scan');
+    const execute = jest
+      .spyOn(database, 'execute')
+      .mockRejectedValue(new Error('disk I/O error'));
+    await pressControl('Search', 'tab');
+    execute.mockRestore();
+
+    await pressControl('Try again');
+
+    expect(screen.getByText('2023 Super list')).toBeOnTheScreen();
+  });
 });
 
 describe('results', () => {
