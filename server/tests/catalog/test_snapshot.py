@@ -24,6 +24,14 @@ def test_file_saved_by_a_spreadsheet_reads_like_a_clean_one(snapshot_directory):
     assert read_snapshot(snapshot_directory).castings == [SnapshotCasting("Deora", "1968", "6210")]
 
 
+@pytest.mark.parametrize("cell", [' "Huracán"', "Huracán ", "Huraca\u0301n"])
+def test_padding_and_unicode_form_do_not_change_a_cell(snapshot_directory, cell):
+    content = f"title,production_years,casting_number,redirects\n{cell},,,\n"
+    (snapshot_directory / "castings.csv").write_bytes(content.encode())
+
+    assert read_snapshot(snapshot_directory).castings == [SnapshotCasting("Huracán")]
+
+
 def test_absent_file_is_named(tmp_path):
     with pytest.raises(OperatorError, match=r"cannot read .*rows\.csv"):
         read_snapshot(tmp_path)

@@ -1,6 +1,7 @@
 """The snapshot format: the wiki's table cells, not normalized, in rows.csv and castings.csv."""
 
 import csv
+import unicodedata
 from collections.abc import Iterable, Iterator, Sequence
 from pathlib import Path
 from typing import Final, NamedTuple, TextIO
@@ -90,7 +91,7 @@ def _parse_records(file: TextIO, columns: Sequence[str]) -> Iterator[list[str]]:
     """Yield the cells of each record in the order of `columns`."""
     delimiter = max(",;\t", key=file.readline().count)
     file.seek(0)
-    reader = csv.reader(file, delimiter=delimiter, strict=True)
+    reader = csv.reader(file, delimiter=delimiter, skipinitialspace=True, strict=True)
     records = (cells for cells in reader if any(map(str.strip, cells)))
     header = ["_".join(name.lower().split()) for name in next(records, [])]
     if missing_columns := [column for column in columns if column not in header]:
@@ -101,7 +102,7 @@ def _parse_records(file: TextIO, columns: Sequence[str]) -> Iterator[list[str]]:
     for cells in records:
         if len(cells) != len(header):
             raise csv.Error(f"line {reader.line_num} has {len(cells)} cells, not {len(header)}")
-        yield [cells[index] for index in column_indexes]
+        yield [unicodedata.normalize("NFC", cells[index].strip()) for index in column_indexes]
 
 
 def _write_records(path: Path, columns: Sequence[str], records: Iterable[Sequence[str]]) -> None:
