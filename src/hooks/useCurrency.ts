@@ -1,4 +1,5 @@
 import {
+  useIsFetching,
   useMutation,
   useQuery,
   useQueryClient,
@@ -19,6 +20,9 @@ import { loadStoredValue } from '../services/database/storedValueRepository';
 import { queryRoots } from './queryClient';
 
 const EXCHANGE_RATES_STALE_TIME_MS = 12 * millisecondsInHour;
+
+/** Outside the currency root, which this query invalidates. */
+const RATE_SYNC_QUERY_KEY = ['exchangeRateSync'];
 
 /** Returns the stored currency settings, or undefined while loading. */
 export function useCurrencySettings(): CurrencySettings | undefined {
@@ -53,8 +57,7 @@ export function useExchangeRateSync(): void {
   const { api, database } = useServices();
   const queryClient = useQueryClient();
   useQuery({
-    // Outside the currency root, which this query invalidates.
-    queryKey: ['exchangeRateSync'],
+    queryKey: RATE_SYNC_QUERY_KEY,
     async queryFn() {
       const latestRates = await api.fetchExchangeRates();
       const storedRates = await loadStoredValue(database, EXCHANGE_RATES);
@@ -67,6 +70,10 @@ export function useExchangeRateSync(): void {
     networkMode: 'online',
     staleTime: EXCHANGE_RATES_STALE_TIME_MS,
   });
+}
+
+export function useIsFetchingExchangeRates(): boolean {
+  return useIsFetching({ queryKey: RATE_SYNC_QUERY_KEY }) > 0;
 }
 
 async function invalidateConvertedAmounts(

@@ -11,7 +11,7 @@ import {
 } from '../services/database/priceRepository';
 import { logRecoverableError } from '../services/logging';
 import { queryRoots } from './queryClient';
-import { useCurrencySettings } from './useCurrency';
+import { useCurrencySettings, useIsFetchingExchangeRates } from './useCurrency';
 import { useIsOnline } from './useDeviceState';
 
 const PRICES_STALE_TIME_MS = 10 * millisecondsInMinute;
@@ -27,7 +27,11 @@ export function usePrices(releaseId: string): Prices {
   const { api, database } = useServices();
   const queryClient = useQueryClient();
   const isOnline = useIsOnline();
-  const settings = useCurrencySettings();
+  const storedSettings = useCurrencySettings();
+  // A range computed before the first rates arrive would change when they do.
+  const awaitsFirstRates =
+    useIsFetchingExchangeRates() && !storedSettings?.exchangeRates;
+  const settings = awaitsFirstRates ? undefined : storedSettings;
 
   const cacheQuery = useQuery({
     queryKey: [queryRoots.prices, 'cache', releaseId],
@@ -57,13 +61,13 @@ export function usePrices(releaseId: string): Prices {
   );
 
   function getStatus(): Prices['status'] {
-    if (cacheQuery.isPending || !settings) {
+    if (cacheQuery.isPending || !storedSettings) {
       return 'loading';
     }
     if (!isOnline) {
       return 'offline';
     }
-    if (serverQuery.fetchStatus !== 'idle') {
+    if (awaitsFirstRates || serverQuery.fetchStatus !== 'idle') {
       return 'loading';
     }
     return serverQuery.isError ? 'failed' : 'fresh';

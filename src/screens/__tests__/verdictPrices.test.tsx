@@ -135,6 +135,15 @@ describe('without a cache', () => {
     expect(screen.getByLabelText('Loading sold prices')).toBeOnTheScreen();
   });
 
+  test('no range appears during the first download of exchange rates', async () => {
+    await renderApp('Verdict', {
+      params,
+      api: { fetchExchangeRates: () => new Promise(() => {}) },
+    });
+
+    expect(screen.getByLabelText('Loading sold prices')).toBeOnTheScreen();
+  });
+
   test('a timeout shows "Prices unavailable"', async () => {
     await renderApp('Verdict', { params, scenario: { api: 'delay' } });
 
