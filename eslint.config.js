@@ -72,7 +72,11 @@ module.exports = [
   // The project has no Flow code, and the Flow plugin does not support ESLint 9.
   ...reactNativeConfig.filter(config => !config.plugins?.['ft-flow']),
   {
-    files: ['**/*.ts', '**/*.tsx'],
+    ...reactNativeConfig.find(config => config.plugins?.['@typescript-eslint']),
+    files: ['**/*.mts'],
+  },
+  {
+    files: ['**/*.{mts,ts,tsx}'],
     ignores: TEST_FILES,
     rules: {
       '@typescript-eslint/explicit-function-return-type': [

@@ -1,9 +1,11 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-/** Announces `message` to screen readers on mount and whenever it changes. */
-export function useAnnouncement(message: string): void {
+/** Announces `message`, if any, to screen readers on mount and whenever it changes. */
+export function useAnnouncement(message: string | undefined): void {
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
+    if (message !== undefined) {
+      AccessibilityInfo.announceForAccessibility(message);
+    }
   }, [message]);
 }

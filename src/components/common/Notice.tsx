@@ -2,8 +2,8 @@ import type { LucideIcon } from 'lucide-react-native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
-import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import {
   applyOpacity,
@@ -12,6 +12,7 @@ import {
   sizes,
   spacing,
 } from '../../constants/theme';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { AppText } from './AppText';
 import { Button, type ButtonProps } from './Button';
 
@@ -39,11 +40,7 @@ export function Notice({
 }: NoticeProps): ReactElement {
   const { color } = TONES[tone];
   const Icon = icon ?? TONES[tone].icon;
-  useEffect(() => {
-    if (tone !== 'info') {
-      AccessibilityInfo.announceForAccessibility(title);
-    }
-  }, [title, tone]);
+  useAnnouncement(tone === 'info' ? undefined : title);
 
   return (
     <View

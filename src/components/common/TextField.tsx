@@ -2,6 +2,7 @@ import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { colors, fonts, radii, sizes, spacing } from '../../constants/theme';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { AppText, MAX_FONT_SCALE } from './AppText';
 
 /** The appearance of every text input. */
@@ -32,6 +33,7 @@ export function TextField({
   ...inputProps
 }: TextFieldProps): ReactElement {
   const [isFocused, setIsFocused] = useState(false);
+  useAnnouncement(error);
   return (
     <View style={styles.field}>
       <AppText variant="label" color="textSecondary" aria-hidden>
@@ -60,12 +62,7 @@ export function TextField({
         {trailing}
       </View>
       {error !== undefined && (
-        <AppText
-          variant="caption"
-          color="negative"
-          role="alert"
-          aria-live="polite"
-        >
+        <AppText variant="caption" color="negative" role="alert">
           {error}
         </AppText>
       )}

@@ -37,7 +37,11 @@ export function SelectionBar({
 
   return (
     <View style={styles.bar}>
-      <AppText variant="label" color="textSecondary" aria-live="polite">
+      <AppText
+        variant="label"
+        color="textSecondary"
+        accessibilityLiveRegion="polite"
+      >
         {canCompare
           ? `${releases.length} of ${MAX_COMPARED_COUNT} selected`
           : `Select ${MIN_COMPARED_COUNT} to ${MAX_COMPARED_COUNT} releases`}

@@ -49,7 +49,7 @@ export function PriceRefreshStatus({
       <AppText
         variant="caption"
         color={status === 'fresh' ? 'textSecondary' : 'textPrimary'}
-        aria-live="polite"
+        accessibilityLiveRegion="polite"
         style={styles.text}
       >
         {pricedAt === null

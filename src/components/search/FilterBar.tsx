@@ -82,7 +82,7 @@ export function FilterBar({
             variant="badge"
             color="textSecondary"
             align="right"
-            aria-live="polite"
+            accessibilityLiveRegion="polite"
             style={styles.count}
           >
             {formatCount(resultCount, 'release')}

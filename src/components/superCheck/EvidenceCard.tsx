@@ -11,7 +11,6 @@ import {
 } from '../../domain/superCheck';
 import { getTellListing } from '../../domain/superListing';
 import type { SuperVersions } from '../../domain/superVersions';
-import { useIsCompact } from '../../hooks/useIsCompact';
 import { ListCard } from '../common/ListCard';
 import { ListRow } from '../common/ListRow';
 import { ANSWER_ICONS, ANSWER_LABELS } from './resultText';
@@ -38,11 +37,10 @@ export function EvidenceCard({
   answers,
   onRecheck,
 }: EvidenceCardProps): ReactElement {
-  const isCompact = useIsCompact();
   const listAnswer = isOnSuperList(release) ? 'yes' : 'no';
   return (
     <ListCard>
-      <View style={!isCompact && styles.listRow}>
+      <View style={styles.listRow}>
         <ListRow
           title={
             release.year < FIRST_SUPER_YEAR

@@ -12,7 +12,6 @@ import {
 } from '../../constants/theme';
 import type { Release } from '../../domain/catalog';
 import { isListIncomplete } from '../../domain/chaseLists';
-import { isOnSuperList } from '../../domain/superCheck';
 import { useChaseReleases } from '../../hooks/useReleases';
 import { AppText } from '../common/AppText';
 import { ANSWER_ICONS } from '../superCheck/resultText';
@@ -25,16 +24,9 @@ interface TreasureHuntStatus {
   iconColor: ColorName;
 }
 
-/**
- * The Super status of `release`, below a header with its Treasure Hunt status.
- * A release on the Super list has no header, because its badge states that list.
- */
+/** The Super status of `release`, below a header with its Treasure Hunt status. */
 export function ChaseStatus({ release }: { release: Release }): ReactElement {
   const { data: chaseReleases = [] } = useChaseReleases(release.year);
-  if (isOnSuperList(release)) {
-    return <SuperStatusCard release={release} />;
-  }
-
   const entries = chaseReleases.filter(entry => entry.chaseKind === 'TH');
   const status = describeStatus(release, entries.length);
   const color = colors[status.iconColor];
@@ -69,6 +61,9 @@ function describeStatus(
       icon: Flame,
       iconColor: 'treasureHunt',
     };
+  }
+  if (chaseKind === 'STH') {
+    return { title: 'Regular Treasure Hunt: no', ...ANSWER_ICONS.no };
   }
   if (isListIncomplete(year, listEntryCount, new Date().getFullYear())) {
     return {

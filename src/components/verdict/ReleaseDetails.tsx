@@ -10,7 +10,7 @@ import { ListCard } from '../common/ListCard';
 const LINE_LABELS: Record<Line, string> = {
   mainline: 'Mainline',
   treasureHunt: 'Treasure Hunt',
-  superTreasureHunt: 'Super Treasure Hunt',
+  superTreasureHunt: 'Super Treasure Hunt list',
   premium: 'Premium',
   multipack: 'Multipack',
   exclusive: 'Exclusive',

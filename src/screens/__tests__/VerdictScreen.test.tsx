@@ -55,6 +55,7 @@ describe('chase status', () => {
   test.each([
     ['HKG87', 'Treasure Hunt: no', 'Super: no'],
     ['13351', 'Treasure Hunt: yes', 'Super: no'],
+    ['HKL08', 'Regular Treasure Hunt: no', "Super: can't tell yet"],
   ])('of %s is "%s" and "%s"', async (releaseId, huntStatus, superStatus) => {
     await renderVerdict(releaseId);
 

@@ -4,6 +4,7 @@ import type {
   GarageRequest,
   GarageSort,
 } from '../../domain/garage';
+import { removeDebutYear } from '../../domain/searchTerms';
 import { splitWords } from '../../domain/searchText';
 import type { SqlExecutor, SqlValue } from '../types/database';
 import { loadCurrencySettings } from './currencyRepository';
@@ -115,7 +116,9 @@ function buildMatchesTable(filterText: string): SqlStatement {
     };
   }
   // A normalized word has only letters and digits, so it needs no escaping.
-  const patterns = splitWords(filterText).map(word => `% ${word}%`);
+  const patterns = splitWords(removeDebutYear(filterText)).map(
+    word => `% ${word}%`,
+  );
   const wordConditions = patterns.map((_, index) => {
     const pattern = `?${index + 2}`;
     return `(all_terms LIKE ${pattern} OR ${DETAIL_TERMS} LIKE ${pattern})`;

@@ -94,6 +94,7 @@ test('compares amounts of different currencies through the exchange rates', asyn
 test.each([
   ['VOLV', ['volvo']],
   ['1967 camaro', ['camaro']],
+  ["'67 Camaro (1983)", ['camaro']],
   ['’82 Toyotá', ['supra']],
   ['jjk2', ['supra']],
   ['white 1995', ['camaro']],
