@@ -2,7 +2,9 @@
 
 from alembic import context
 
-import castmark.main  # noqa: F401  (imports every table model into Base.metadata)
+# Importing the models registers their tables in Base.metadata.
+import castmark.catalog.models
+import castmark.sales.models  # noqa: F401
 from castmark.database import Base, create_database_engine
 from castmark.settings import Settings
 

@@ -7,7 +7,6 @@ from importlib.metadata import version
 from fastapi import FastAPI
 from sqlalchemy.exc import OperationalError
 
-import castmark.sales.models  # noqa: F401  (no route imports this table into Base.metadata)
 from castmark import health
 from castmark.catalog.router import router as catalog_router
 from castmark.database import create_database_engine, reply_database_unavailable
