@@ -8,7 +8,7 @@ import {
 import type { Billing, Product } from '../../src/services/types/billing';
 import type { Scenario } from './scenario';
 
-export const STORE_DELAY_MS = 20_000;
+const STORE_DELAY_MS = 20_000;
 
 const PRODUCTS: Product[] = [
   { plan: 'annual', localizedPrice: '$29.99' },

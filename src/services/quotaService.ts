@@ -19,7 +19,7 @@ export const USAGE_COUNTER_KEY = 'freeUsed';
 
 const usedCountSchema = z.int().min(0).max(FREE_IDENTIFICATION_LIMIT);
 
-export interface IdentificationRequest {
+interface IdentificationRequest {
   releaseId: string;
   source: IdentificationSource;
   isPro: boolean;

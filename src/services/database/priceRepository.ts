@@ -53,9 +53,7 @@ export function saveCurrencySetting<Value>(
 }
 
 /** Recomputes every cached range with the stored currency settings. */
-export async function recomputePriceRanges(
-  transaction: SqlExecutor,
-): Promise<void> {
+async function recomputePriceRanges(transaction: SqlExecutor): Promise<void> {
   const rows = await transaction.execute<CachedSalesRow>(SELECT_CACHED_SALES);
   await replacePriceRanges(transaction, rows.map(parseCachedSales));
 }
