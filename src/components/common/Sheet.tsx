@@ -45,7 +45,7 @@ export function Sheet({
     >
       <KeyboardAvoidingView
         behavior="padding"
-        style={[styles.overlay, { paddingTop: insets.top + spacing.lg }]}
+        style={[styles.overlay, { paddingTop: insets.top + spacing.sm }]}
       >
         <Pressable
           aria-hidden
