@@ -20,8 +20,8 @@ export interface ChaseName {
 export interface PegIndex {
   chaseReleasesByNumber: Map<string, Release>;
   chaseNames: ChaseName[];
-  /** The names of all castings, with or without a chase release. */
-  castingsByName: Map<string, PegCasting>;
+  /** Has the names of all castings, with or without a chase release. */
+  regularToyNumbersByName: Map<string, string[]>;
 }
 
 /** Pegs also hold the neighboring model years, above all in January. */
@@ -48,7 +48,7 @@ export function buildPegIndex(
   const index: PegIndex = {
     chaseReleasesByNumber: new Map(),
     chaseNames: [],
-    castingsByName: new Map(),
+    regularToyNumbersByName: new Map(),
   };
   const releasesByCastingId = new Map<string, Release>();
   for (const release of chaseReleases) {
@@ -63,7 +63,11 @@ export function buildPegIndex(
   for (const casting of castings) {
     const release = releasesByCastingId.get(casting.id);
     for (const key of casting.names.map(buildMatchKey).filter(Boolean)) {
-      index.castingsByName.set(key, casting);
+      // Several castings can have the same name.
+      index.regularToyNumbersByName.set(key, [
+        ...(index.regularToyNumbersByName.get(key) ?? []),
+        ...casting.regularToyNumbers,
+      ]);
       if (release) {
         index.chaseNames.push({ key, release });
       }

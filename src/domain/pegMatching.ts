@@ -23,6 +23,9 @@ const MIN_EMBEDDED_NAME_LENGTH = 9;
 /** A card back prints its name within this many toy number widths of the number. */
 const SAME_CARD_DISTANCE_FACTOR = 3;
 
+/** The logo on every card is two edits from the casting name "Hot Wheengs". */
+const BRAND_KEY = buildMatchKey('Hot Wheels');
+
 export interface PegMatch {
   release: Release;
   /** Only a toy number proves the release. A name also fits regular versions. */
@@ -96,7 +99,7 @@ function areAdjacent(first: Rect, second: Rect): boolean {
   return hasOverlap(expandRect(first, lineHeight), second);
 }
 
-/** Returns the chase name in `textKey`, unless another casting's name is closer. */
+/** Returns the chase name in `textKey`, unless the brand or another name is closer. */
 function findChaseName(index: PegIndex, textKey: string): ChaseName | null {
   const [best] = index.chaseNames
     .filter(({ key }) => isSimilar(textKey, key) || isEmbedded(textKey, key))
@@ -105,12 +108,13 @@ function findChaseName(index: PegIndex, textKey: string): ChaseName | null {
     return null;
   }
   const editCount = distance(textKey, best.key);
+  const isBrand = distance(textKey, BRAND_KEY) <= editCount;
   const hasCloserName =
     editCount > 0 &&
-    [...index.castingsByName.keys()].some(
+    [...index.regularToyNumbersByName.keys()].some(
       key => isSimilar(textKey, key) && distance(textKey, key) < editCount,
     );
-  return hasCloserName ? null : best;
+  return isBrand || hasCloserName ? null : best;
 }
 
 function isSimilar(textKey: string, nameKey: string): boolean {
@@ -168,6 +172,5 @@ function isLikelyMisread(
 }
 
 function listRegularNumberKeys(index: PegIndex, nameKey: string): string[] {
-  const casting = index.castingsByName.get(nameKey);
-  return casting?.regularToyNumbers.map(buildMatchKey) ?? [];
+  return index.regularToyNumbersByName.get(nameKey)?.map(buildMatchKey) ?? [];
 }

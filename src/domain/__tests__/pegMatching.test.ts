@@ -25,13 +25,19 @@ const index = buildPegIndex(
       toyNumber: 'JJM04',
     }),
     buildTreasureHuntRelease({ castingName: 'Deora', toyNumber: 'JJM08' }),
+    buildTreasureHuntRelease({
+      castingName: 'Hot Wheengs',
+      toyNumber: 'JJM30',
+    }),
   ],
   [
     buildCasting(['Ford Mustang GTD'], ['JJJ14']),
-    buildCasting(['Toyota Supra']),
+    buildCasting(['Toyota Supra'], ['JJK40']),
+    buildCasting(['Toyota Supra (Tooned)', 'Toyota Supra'], ['JJH72']),
     buildCasting(['Purple Passion', 'Gold Passion']),
     buildCasting(['Cone Shaker']),
     buildCasting(['Deora']),
+    buildCasting(['Hot Wheengs']),
     buildCasting(['Bone Shaker'], ['JJH16']),
     buildCasting(["'82 Toyota Supra"]),
   ],
@@ -76,6 +82,7 @@ describe('casting names', () => {
     ['a misread character', 'CONE SHAKFR', 'JJM04'],
     ['a trademark sign read as letters', 'DEORATM', 'JJM08'],
     ['a translation', 'TOYOTA SUPRA / VOITURE DE SPORT', 'JJM25'],
+    ['a spelling near the brand', 'HOT WHEENGS', 'JJM30'],
     ['an alias and no toy number', 'GOLD PASSION', 'Purple Passion'],
   ])('matches a name with %s', (_, text, releaseId) => {
     expect(describeMatches(buildLine(text))).toEqual([
@@ -88,6 +95,7 @@ describe('casting names', () => {
     ['a casting that contains a chase name', "'82 TOYOTA SUPRA"],
     ['a short name inside other text', 'DEORA III'],
     ['the start of a name', 'FORD MUSTANG'],
+    ['a misread brand logo', 'HOT WHEEGS'],
   ])('ignores %s', (_, text) => {
     expect(describeMatches(buildLine(text))).toEqual([]);
   });
@@ -125,6 +133,15 @@ describe('a name with a toy number', () => {
   test('gives no match for the regular version', () => {
     expect(describeMatches(buildLine('JJJ14'), nameLine)).toEqual([]);
   });
+
+  test.each(['JJK40', 'JJH72'])(
+    'gives no match for the regular %s when two castings share its name',
+    toyNumber => {
+      expect(
+        describeMatches(buildLine(toyNumber), buildLine('TOYOTA SUPRA', 200)),
+      ).toEqual([]);
+    },
+  );
 
   test('keeps the name when the regular number is on a distant card', () => {
     expect(describeMatches(nameLine, buildLine('JJJ14', 1200))).toEqual([
