@@ -69,8 +69,7 @@ module.exports = [
       'src/services/api/schema.ts',
     ],
   },
-  // The project has no Flow code, and the Flow plugin does not support ESLint 9.
-  ...reactNativeConfig.filter(config => !config.plugins?.['ft-flow']),
+  ...reactNativeConfig,
   {
     ...reactNativeConfig.find(config => config.plugins?.['@typescript-eslint']),
     files: ['**/*.mts'],
