@@ -7,7 +7,7 @@ import { colors } from '../../constants/theme';
 
 const HEIGHT_BELOW_INSET = 90;
 
-/** Keeps the title legible over a bright camera image. */
+/** Keeps the header legible over a bright camera image. */
 export function HeaderScrim(): ReactElement {
   const gradientId = useId();
   const height = useSafeAreaInsets().top + HEIGHT_BELOW_INSET;
@@ -16,11 +16,11 @@ export function HeaderScrim(): ReactElement {
       <Svg width="100%" height={height}>
         <Defs>
           <LinearGradient id={gradientId} x1={0} y1={0} x2={0} y2={1}>
-            <Stop offset={0} stopColor={colors.background} stopOpacity={0.9} />
+            <Stop offset={0} stopColor={colors.background} stopOpacity={0.95} />
             <Stop
-              offset={0.6}
+              offset={0.7}
               stopColor={colors.background}
-              stopOpacity={0.65}
+              stopOpacity={0.88}
             />
             <Stop offset={1} stopColor={colors.background} stopOpacity={0} />
           </LinearGradient>

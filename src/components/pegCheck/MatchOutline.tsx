@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import {
   applyOpacity,
   colors,
   fonts,
   radii,
+  sizes,
   spacing,
 } from '../../constants/theme';
 import {
@@ -24,8 +26,10 @@ import { CHASE_BADGES } from '../release/releaseBadges';
 
 const OUTLINE_MARGIN = 8;
 
-/** The height of a label plus the part of the view that the finds panel covers. */
-const LABEL_CLEARANCE = 40 + radii.sheet;
+const LABEL_HEIGHT = 40;
+
+/** The height of the screen's header, below the top safe area. */
+const HEADER_HEIGHT = spacing.sm + sizes.touchTarget;
 
 interface MatchOutlineProps {
   match: PegMatch;
@@ -39,6 +43,7 @@ export function MatchOutline({
   imageSize,
   viewSize,
 }: MatchOutlineProps): ReactElement | null {
+  const insets = useSafeAreaInsets();
   const [labelRect, onLabelLayout] = useLayoutRect();
   const textRect = mapImageRectToView(match.frame, imageSize, viewSize);
   if (!hasOverlap(textRect, { ...viewSize, x: 0, y: 0 })) {
@@ -50,7 +55,11 @@ export function MatchOutline({
   const badge = CHASE_BADGES[release.chaseKind ?? 'TH'];
   const color = colors[badge.color];
   const { x, y, width, height } = expandRect(textRect, OUTLINE_MARGIN);
-  const isLabelBelow = y + height + LABEL_CLEARANCE <= viewSize.height;
+  const fitsAbove = y - LABEL_HEIGHT >= insets.top + HEADER_HEIGHT;
+  const fitsBelow = y + height + LABEL_HEIGHT <= viewSize.height - radii.sheet;
+  // A toy number is at the top of its card and a front's name is at the bottom,
+  // so the opposite side would put the label on the neighboring card.
+  const isLabelBelow = isSolid ? fitsBelow : !fitsAbove;
   const labelWidth = labelRect?.width ?? 0;
   const labelLeft = Math.min(
     Math.max(spacing.xs, getCenter(textRect).x - labelWidth / 2),
@@ -69,6 +78,7 @@ export function MatchOutline({
         ]}
       />
       <View
+        testID={`label-${release.id}`}
         onLayout={onLabelLayout}
         style={[
           styles.label,

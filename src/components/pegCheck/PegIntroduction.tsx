@@ -14,6 +14,27 @@ import { ListRow } from '../common/ListRow';
 import { ScrollContent } from '../common/ScrollContent';
 import { PegCardArtwork } from './PegCardArtwork';
 
+const LEGEND_ROWS = [
+  {
+    icon: Square,
+    iconColor: 'superTreasureHunt',
+    title: 'Red: Super list',
+    description: 'Confirm it by paint and tires.',
+  },
+  {
+    icon: Square,
+    iconColor: 'treasureHunt',
+    title: 'Gold: Treasure Hunt',
+    description: 'Its toy number is on the list.',
+  },
+  {
+    icon: SquareDashed,
+    iconColor: 'textPrimary',
+    title: 'Dashed: Flip to check',
+    description: 'The casting has a chase version.',
+  },
+] as const;
+
 interface PegIntroductionProps {
   onStart: () => void;
 }
@@ -21,7 +42,8 @@ interface PegIntroductionProps {
 export function PegIntroduction({
   onStart,
 }: PegIntroductionProps): ReactElement {
-  const cardWidth = useIsCompact() ? 56 : 96;
+  const isCompact = useIsCompact();
+  const cardWidth = isCompact ? 48 : 96;
   return (
     <>
       <ScrollContent>
@@ -55,24 +77,13 @@ export function PegIntroduction({
           </AppText>
         </View>
         <ListCard>
-          <ListRow
-            icon={Square}
-            iconColor="superTreasureHunt"
-            title="Red: Super list"
-            description="Confirm it by paint and tires."
-          />
-          <ListRow
-            icon={Square}
-            iconColor="treasureHunt"
-            title="Gold: Treasure Hunt"
-            description="Its toy number is on the list."
-          />
-          <ListRow
-            icon={SquareDashed}
-            iconColor="textPrimary"
-            title="Dashed: Flip to check"
-            description="The casting has a chase version."
-          />
+          {LEGEND_ROWS.map(({ description, ...row }) => (
+            <ListRow
+              key={row.title}
+              {...row}
+              description={isCompact ? undefined : description}
+            />
+          ))}
         </ListCard>
       </ScrollContent>
       <ActionBar

@@ -54,7 +54,16 @@ describe('outlines', () => {
     });
   });
 
-  test('the back of the regular version gets none', async () => {
+  test.each([
+    ['a toy number is below', 'HKL08', { top: 218 }],
+    ['a name is above', "'82 TOYOTA SUPRA", { bottom: 208 }],
+  ])('the label of %s its outline', async (_, text, expectedStyle) => {
+    await startSession('', '', text);
+
+    expect(screen.getByTestId('label-HKL08')).toHaveStyle(expectedStyle);
+  });
+
+  test('the back of the regular version gets no outline', async () => {
     await startSession('HKG87-N9C0', "'82 TOYOTA SUPRA");
 
     expect(screen.getByText('Nothing found yet')).toBeOnTheScreen();

@@ -15,14 +15,14 @@ interface CardProps {
 export function CardBack({ car, transform }: CardProps): ReactElement {
   return (
     <CardBoard transform={transform}>
-      <g fill={PAPER_COLOR}>
-        <text x={372} y={100} fontSize={32} letterSpacing={2} textAnchor="end">
+      <g fill={PAPER_COLOR} textAnchor="middle">
+        <text x={200} y={96} fontSize={32} letterSpacing={2}>
           {`${car.toyNumber}-N9C0`}
         </text>
-        <text x={28} y={172} fontSize={24}>
+        <text x={200} y={172} fontSize={24}>
           {car.name.toUpperCase()}
         </text>
-        <text x={28} y={202} fontSize={17} opacity={0.75}>
+        <text x={200} y={202} fontSize={17} opacity={0.75}>
           {car.series}
         </text>
       </g>
