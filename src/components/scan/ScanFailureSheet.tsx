@@ -25,6 +25,7 @@ export function ScanFailureSheet({
 }: ScanFailureSheetProps): ReactElement {
   const isPro = useIsPro();
   const { title, message } = describeFailure(failure, mode);
+  const isTimeout = failure === 'timeout';
   return (
     <Sheet
       overline={isPro ? undefined : 'No identification used'}
@@ -34,10 +35,15 @@ export function ScanFailureSheet({
         {
           label: 'Search',
           icon: Search,
-          variant: 'secondary',
+          variant: isTimeout ? 'primary' : 'secondary',
           onPress: onSearch,
         },
-        { label: 'Scan again', icon: RotateCcw, onPress: onClose },
+        {
+          label: 'Scan again',
+          icon: RotateCcw,
+          variant: isTimeout ? 'secondary' : 'primary',
+          onPress: onClose,
+        },
       ]}
     >
       <SubjectArtwork mode={mode} />

@@ -1,7 +1,8 @@
-import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, ActivityIndicator, StyleSheet } from 'react-native';
+import type { ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { colors, radii, spacing } from '../../constants/theme';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { ScanStep } from '../../hooks/useScan';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
@@ -22,9 +23,7 @@ export function ScanProgress({
   onCancel,
 }: ScanProgressProps): ReactElement {
   const label = STEP_LABELS[step];
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(label);
-  }, [label]);
+  useAnnouncement(label);
 
   return (
     <FadeInView style={styles.pill}>

@@ -28,7 +28,9 @@ export function SuggestionRow({
   const badges: BadgeProps[] = [...useReleaseBadges(release)];
   const matchLabel = MATCH_LABELS[matchReason];
   if (matchLabel) {
-    badges.push({ label: matchLabel, color: 'positive' });
+    // A second badge must be short, but only a toy number justifies "Match".
+    const isShort = badges.length > 0 && matchReason === 'toyNumber';
+    badges.push({ label: isShort ? 'Match' : matchLabel, color: 'positive' });
   }
   if (isFreeToReopen && !isPro) {
     badges.push({ label: 'Free to reopen', color: 'accent' });

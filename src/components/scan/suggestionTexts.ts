@@ -12,12 +12,12 @@ export function describeMatch({
     case 'collectorNumber':
       return `Read ${release.collectorNumber ?? 'the collector number'}`;
     case 'castingNumber':
-      return 'Read the number on the base';
+      return 'Matched by base number';
     case 'baseCode':
-      return 'Read the base code';
+      return 'Matched by base code';
     case 'castingName':
     case 'sameCasting':
-      return 'Read the name';
+      return 'Matched by name';
   }
 }
 
