@@ -104,6 +104,15 @@ test('an item survives a reload, offline', async ({ page }) => {
   await expect(getRow(page, 'HKG12')).toContainText(/Paid \$3\.50.*Swap meet/);
 });
 
+test('the next tap dismisses the confirmation of a save', async ({ page }) => {
+  await addItems(page, { HKG12: {} });
+
+  await pressControl(page, 'Scan', 'tab');
+
+  // A retrying assertion would also pass at the toast's timeout.
+  expect(await page.getByText('Added to your garage').count()).toBe(0);
+});
+
 test('a swipe deletes a row and Undo restores it', async ({ page }) => {
   await addItems(page, { HKG12: {}, HKL08: {} });
   await pressControl(page, 'Garage', 'tab');

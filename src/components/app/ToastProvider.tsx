@@ -34,9 +34,25 @@ export function ToastProvider({
     setToasts(current => current.filter(other => other !== toast));
   }
 
+  /**
+   * Runs on each touch, so that a confirmation does not cover the controls of
+   * the next screen. Returning false leaves the touch to its target.
+   */
+  function dismissConfirmations(): false {
+    toasts
+      .filter(({ tone, action }) => tone === 'success' && !action)
+      .forEach(dismissToast);
+    return false;
+  }
+
   return (
     <ToastContext value={showToast}>
-      {children}
+      <View
+        onStartShouldSetResponderCapture={dismissConfirmations}
+        style={styles.content}
+      >
+        {children}
+      </View>
       <View style={[styles.stack, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
         {toasts.map(toast => (
           <Toast
@@ -51,6 +67,7 @@ export function ToastProvider({
 }
 
 const styles = StyleSheet.create({
+  content: { flex: 1 },
   stack: {
     position: 'absolute',
     left: spacing.screen,
