@@ -1,6 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
-import { BackHandler, Keyboard } from 'react-native';
+import { BackHandler, Keyboard, Platform } from 'react-native';
 
 import { useServices } from '../context/ServicesContext';
 import type { Release } from '../domain/catalog';
@@ -26,7 +26,7 @@ export function useCompareSelection(): CompareSelection {
 
   useFocusEffect(
     useCallback(() => {
-      if (!isSelecting) {
+      if (!isSelecting || Platform.OS !== 'android') {
         return undefined;
       }
       const subscription = BackHandler.addEventListener(

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { BackHandler } from 'react-native';
+import { BackHandler, Platform } from 'react-native';
 
 import {
   enterText,
@@ -7,6 +7,8 @@ import {
   renderApp,
 } from '../../../dev/testing/renderApp';
 import { loadUsedCount } from '../../services/quotaService';
+
+afterEach(() => jest.restoreAllMocks());
 
 describe('selecting releases', () => {
   async function selectReleases(toyNumbers: string[]) {
@@ -58,6 +60,7 @@ describe('selecting releases', () => {
   });
 
   test("ends with Android's Back", async () => {
+    jest.replaceProperty(Platform, 'OS', 'android');
     const addListener = jest.spyOn(BackHandler, 'addEventListener');
     await selectReleases(['HKG27']);
     const pressBack = addListener.mock.lastCall?.[1] as () => void;
