@@ -1,9 +1,14 @@
 import type { ReactElement } from 'react';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useIsOnline } from '../../hooks/useDeviceState';
 import type { useStoreRequest } from '../../hooks/usePurchase';
 import { Notice, type NoticeProps } from '../common/Notice';
-import { describeFailure, RESULT_NOTICES } from './paywallTexts';
+import {
+  describeFailure,
+  OFFLINE_NOTICE,
+  RESULT_NOTICES,
+} from './paywallTexts';
 
 export interface StoreRequestProps {
   storeRequest: ReturnType<typeof useStoreRequest>;
@@ -13,8 +18,12 @@ export interface StoreRequestProps {
 export function StoreRequestNotice({
   storeRequest,
 }: StoreRequestProps): ReactElement | null {
+  const isOnline = useIsOnline();
   if (storeRequest.isError) {
-    return <Notice {...describeFailure(storeRequest.variables)} />;
+    const failure = isOnline
+      ? describeFailure(storeRequest.variables)
+      : OFFLINE_NOTICE;
+    return <Notice {...failure} />;
   }
   const notice = storeRequest.data && RESULT_NOTICES[storeRequest.data.status];
   return notice ? <AnnouncedNotice {...notice} /> : null;

@@ -44,6 +44,12 @@ export const RESULT_NOTICES: Record<StoreResult['status'], NoticeProps | null> =
     },
   };
 
+export const OFFLINE_NOTICE: NoticeProps = {
+  tone: 'error',
+  title: "Offline – can't reach the store",
+  message: "Try again when you're back online.",
+};
+
 export function describeFailure(request: StoreRequest): NoticeProps {
   return request === 'restore'
     ? {

@@ -106,7 +106,7 @@ function LockedState({
       colorFamily={release.colorFamily}
       title={FEATURES[feature].lockedTitle}
       message={FEATURES[feature].lockedMessage}
-      actions={[{ label: 'See Pro plans', onPress: openPaywall }]}
+      actions={[{ label: 'Get Castmark Pro', onPress: openPaywall }]}
     />
   );
 }

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import {
   advanceTime,
@@ -99,6 +99,17 @@ test('continues when a pending purchase is approved', async () => {
   await returnToForeground();
 
   expect(screen.getByText('Unlimited')).toBeOnTheScreen();
+});
+
+test('a purchase that fails offline states the cause', async () => {
+  const { scenario } = await renderApp('Paywall', {
+    params: { reason: 'upgrade' },
+  });
+  act(() => scenario.updateState({ network: 'offline' }));
+
+  await pressControl(/^Continue/);
+
+  expect(screen.getByText("Offline – can't reach the store")).toBeOnTheScreen();
 });
 
 test('a slow store query from before the purchase does not undo it', async () => {
