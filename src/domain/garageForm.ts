@@ -27,13 +27,6 @@ export interface GarageFormInput {
   note: string;
 }
 
-const NEW_ITEM_VALUES: GarageItemValues = {
-  quantity: MIN_QUANTITY,
-  condition: 'carded',
-  paidEachCents: null,
-  note: null,
-};
-
 const quantitySchema = z
   .string()
   .trim()
@@ -63,12 +56,18 @@ export function createGarageFormSchema(
     }));
 }
 
+export function buildNewItemValues(
+  condition: Condition = 'carded',
+): GarageItemValues {
+  return { quantity: MIN_QUANTITY, condition, paidEachCents: null, note: null };
+}
+
 export function buildFormInput({
   quantity,
   condition,
   paidEachCents,
   note,
-}: GarageItemValues = NEW_ITEM_VALUES): GarageFormInput {
+}: GarageItemValues): GarageFormInput {
   return {
     quantity: String(quantity),
     condition,

@@ -8,6 +8,7 @@ import { Keyboard } from 'react-native';
 import type { GarageItemValues } from '../domain/garage';
 import {
   buildFormInput,
+  buildNewItemValues,
   createGarageFormSchema,
   type GarageFormInput,
 } from '../domain/garageForm';
@@ -39,13 +40,13 @@ interface GarageForm {
 
 /** The state of the form, which leaves its screen after one successful write. */
 export function useGarageForm(draft: GarageDraft): GarageForm {
-  const { release, currency, item } = draft;
+  const { release, currency, item, initialCondition } = draft;
   const navigation = useNavigation();
   const { saveItem, deleteItem } = useGarageWrites();
   const schema = useMemo(() => createGarageFormSchema(currency), [currency]);
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(schema),
-    defaultValues: buildFormInput(item),
+    defaultValues: buildFormInput(item ?? buildNewItemValues(initialCondition)),
     mode: 'onTouched',
   });
 

@@ -9,6 +9,7 @@ import { useServices } from '../context/ServicesContext';
 import { useShowToast, type ToastContent } from '../context/ToastContext';
 import type { Release } from '../domain/catalog';
 import type { GarageItem, GarageItemValues } from '../domain/garage';
+import type { Condition } from '../domain/sale';
 import {
   deleteGarageItem,
   loadGarageItem,
@@ -23,6 +24,8 @@ export interface GarageDraft {
   currency: string;
   /** Absent for an item that is not stored yet. */
   item?: GarageItem;
+  /** The condition that is selected when `item` is absent. */
+  initialCondition?: Condition;
 }
 
 interface GarageWrites {

@@ -34,7 +34,10 @@ export function usePaywallContinuation(
             }),
           )
           .catch(logRecoverableError);
-        return navigation.replace('Verdict', { releaseId: trigger.releaseId });
+        return navigation.replace('Verdict', {
+          releaseId: trigger.releaseId,
+          condition: trigger.condition,
+        });
       case 'comps':
         return navigation.replace('Comps', { releaseId: trigger.releaseId });
       case 'history':

@@ -6,6 +6,7 @@ import {
   FREE_IDENTIFICATION_LIMIT,
   type IdentificationSource,
 } from '../domain/quota';
+import type { Condition } from '../domain/sale';
 import { claimIdentification, loadUsedCount } from '../services/quotaService';
 import { queryRoots } from './queryClient';
 import { useIsPro } from './useEntitlement';
@@ -28,6 +29,7 @@ export function useRemainingFreeCount(): number | undefined {
  */
 export function useIdentifyRelease(
   source: IdentificationSource,
+  condition?: Condition,
 ): (releaseId: string) => void {
   const services = useServices();
   const navigation = useNavigation();
@@ -38,10 +40,11 @@ export function useIdentifyRelease(
     mutationFn: (releaseId: string) =>
       claimIdentification(services, { releaseId, source, isPro }),
     onSuccess(decision, releaseId) {
+      const params = { releaseId, condition };
       if (decision === 'blocked') {
-        navigation.navigate('Paywall', { reason: 'quota', releaseId, source });
+        navigation.navigate('Paywall', { ...params, reason: 'quota', source });
       } else {
-        navigation.navigate('Verdict', { releaseId });
+        navigation.navigate('Verdict', params);
       }
       return queryClient.invalidateQueries({
         queryKey: [queryRoots.identifications],

@@ -6,6 +6,7 @@ import type {
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { IdentificationSource } from '../domain/quota';
+import type { Condition } from '../domain/sale';
 
 export type TabRoutes = {
   Scan: undefined;
@@ -15,21 +16,27 @@ export type TabRoutes = {
   Garage: undefined;
 };
 
+type CarParams = {
+  releaseId: string;
+  /** The condition of the user's car, when a scan or a Super Check gave it. */
+  condition?: Condition;
+};
+
 /** Why the Paywall opened, with what a purchase needs in order to continue. */
 export type PaywallTrigger =
-  | { reason: 'quota'; releaseId: string; source: IdentificationSource }
+  | (CarParams & { reason: 'quota'; source: IdentificationSource })
   | { reason: 'comps' | 'history'; releaseId: string }
   | { reason: 'garageValue' | 'pegCheck' | 'upgrade' };
 
 export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
-  Verdict: { releaseId: string };
-  SuperCheck: { releaseId: string };
+  Verdict: CarParams & { shouldScrollToPrices?: boolean };
+  SuperCheck: CarParams;
   Comps: { releaseId: string };
   History: { releaseId: string };
   Compare: { releaseIds: string[] };
   /** Edits the garage item `itemId`, or adds one when `itemId` is absent. */
-  GarageItem: { releaseId: string; itemId?: string };
+  GarageItem: CarParams & { itemId?: string };
   Paywall: PaywallTrigger;
   Settings: undefined;
   Legal: { topic: 'terms' | 'privacy' };

@@ -15,7 +15,7 @@ export function GarageItemScreen({
   navigation,
   route,
 }: StackRouteProps<'GarageItem'>): ReactElement {
-  const { releaseId, itemId } = route.params;
+  const { releaseId, condition, itemId } = route.params;
   const settings = useCurrencySettings();
   const { data: release, isLoading: isReleaseLoading } = useRelease(releaseId);
   const { data: item, isLoading: isItemLoading } = useGarageItem(itemId);
@@ -27,6 +27,7 @@ export function GarageItemScreen({
         key={itemId ?? releaseId}
         release={release}
         currency={currency}
+        initialCondition={condition}
         item={item ?? undefined}
       />
     );

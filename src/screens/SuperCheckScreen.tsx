@@ -9,7 +9,13 @@ export function SuperCheckScreen({
 }: StackRouteProps<'SuperCheck'>): ReactElement {
   return (
     <ReleaseLoader releaseId={route.params.releaseId}>
-      {release => <SuperCheckFlow key={release.id} release={release} />}
+      {release => (
+        <SuperCheckFlow
+          key={release.id}
+          release={release}
+          initialCondition={route.params.condition}
+        />
+      )}
     </ReleaseLoader>
   );
 }

@@ -1,7 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import Sparkles from 'lucide-react-native/icons/sparkles';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 
 import { PAINTS } from '../components/artwork/paints';
 import { BaseCodeCard } from '../components/baseCode/BaseCodeCard';
@@ -20,20 +19,28 @@ import { VerdictHero } from '../components/verdict/VerdictHero';
 import type { Release } from '../domain/catalog';
 import type { StackRouteProps } from '../navigation/routes';
 
-export function VerdictScreen({
-  route,
-}: StackRouteProps<'Verdict'>): ReactElement {
+export function VerdictScreen(props: StackRouteProps<'Verdict'>): ReactElement {
   return (
-    <ReleaseLoader releaseId={route.params.releaseId}>
-      {release => <Verdict key={release.id} release={release} />}
+    <ReleaseLoader releaseId={props.route.params.releaseId}>
+      {release => <Verdict key={release.id} {...props} release={release} />}
     </ReleaseLoader>
   );
 }
 
-function Verdict({ release }: { release: Release }): ReactElement {
-  const navigation = useNavigation();
-  const hero = useHeroScroll();
-  const releaseId = release.id;
+function Verdict({
+  navigation,
+  route,
+  release,
+}: StackRouteProps<'Verdict'> & { release: Release }): ReactElement {
+  const { releaseId, condition, shouldScrollToPrices } = route.params;
+  const { scrollPastHero, ...hero } = useHeroScroll();
+
+  useEffect(() => {
+    if (shouldScrollToPrices) {
+      scrollPastHero();
+      navigation.setParams({ shouldScrollToPrices: false });
+    }
+  }, [navigation, scrollPastHero, shouldScrollToPrices]);
 
   return (
     <StackScreen
@@ -41,7 +48,7 @@ function Verdict({ release }: { release: Release }): ReactElement {
       glowColor={PAINTS[release.colorFamily].base}
       glowOpacity={hero.visibleFraction}
     >
-      <ScrollContent onScroll={hero.onScroll}>
+      <ScrollContent ref={hero.scrollViewRef} onScroll={hero.onScroll}>
         <VerdictHero release={release} onLayout={hero.onHeroLayout} />
         <ChaseStatus release={release} />
         <PricesHeader release={release} />
@@ -57,12 +64,14 @@ function Verdict({ release }: { release: Release }): ReactElement {
             label: 'Add to garage',
             icon: Plus,
             variant: 'secondary',
-            onPress: () => navigation.navigate('GarageItem', { releaseId }),
+            onPress: () =>
+              navigation.navigate('GarageItem', { releaseId, condition }),
           },
           {
             label: 'Check Super',
             icon: Sparkles,
-            onPress: () => navigation.navigate('SuperCheck', { releaseId }),
+            onPress: () =>
+              navigation.navigate('SuperCheck', { releaseId, condition }),
           },
         ]}
       />

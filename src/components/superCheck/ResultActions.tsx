@@ -3,6 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 
 import type { Release } from '../../domain/catalog';
+import type { Condition } from '../../domain/sale';
 import {
   isOnSuperList,
   type SuperResult,
@@ -13,6 +14,7 @@ import { StepActionBar } from './StepActionBar';
 
 interface ResultActionsProps {
   release: Release;
+  condition: Condition;
   result: SuperResult;
   /** The first tell to recheck. */
   openTell?: Tell;
@@ -24,6 +26,7 @@ interface ResultActionsProps {
 
 export function ResultActions({
   release,
+  condition,
   result,
   openTell,
   otherVersion,
@@ -31,7 +34,7 @@ export function ResultActions({
   onOpenVersion,
 }: ResultActionsProps): ReactElement {
   const navigation = useNavigation();
-  const params = { releaseId: release.id };
+  const params = { releaseId: release.id, condition };
 
   function getPrimaryAction(): ButtonProps | null {
     if (openTell) {
@@ -62,7 +65,13 @@ export function ResultActions({
   const exitAction: ButtonProps = {
     label: result === 'yes' ? 'See sold prices' : 'Done',
     variant: 'secondary',
-    onPress: () => navigation.dispatch(StackActions.popTo('Verdict', params)),
+    onPress: () =>
+      navigation.dispatch(
+        StackActions.popTo('Verdict', {
+          ...params,
+          shouldScrollToPrices: result === 'yes',
+        }),
+      ),
   };
   const primaryAction = getPrimaryAction();
   return (

@@ -2,6 +2,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import type { Release } from '../../domain/catalog';
+import type { Condition } from '../../domain/sale';
 import { listCaveats } from '../../domain/superCaveats';
 import {
   isOnSuperList,
@@ -38,6 +39,7 @@ const SAVE_ERROR_TITLE = "Couldn't save this check";
 
 interface ResultStepProps {
   release: Release;
+  condition: Condition;
   versions: SuperVersions | null;
   isListIncomplete: boolean;
   answers: Answers;
@@ -49,6 +51,7 @@ interface ResultStepProps {
 
 export function ResultStep({
   release,
+  condition,
   versions,
   isListIncomplete,
   answers,
@@ -76,7 +79,7 @@ export function ResultStep({
   /** Opens the Verdict of `version` without using an identification. */
   function openVersion(version: Release): void {
     navigation.dispatch(
-      StackActions.push('Verdict', { releaseId: version.id }),
+      StackActions.push('Verdict', { releaseId: version.id, condition }),
     );
   }
 
@@ -121,6 +124,7 @@ export function ResultStep({
       </ScrollContent>
       <ResultActions
         release={release}
+        condition={condition}
         result={result}
         openTell={openTells[0]}
         otherVersion={otherVersions[0]}

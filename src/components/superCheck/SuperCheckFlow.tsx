@@ -36,18 +36,22 @@ const GLOW_COLORS: Record<SuperResult, string> = {
   cantTell: colors.accentGlow,
 };
 
+interface SuperCheckFlowProps {
+  release: Release;
+  initialCondition?: Condition;
+}
+
 /** The two questions and the result. Only reaching a result stores the answers. */
 export function SuperCheckFlow({
   release,
-}: {
-  release: Release;
-}): ReactElement {
+  initialCondition = 'carded',
+}: SuperCheckFlowProps): ReactElement {
   const { haptics } = useServices();
   const { data: versions } = useSuperVersions(release);
   const isListIncomplete = useIsSuperListIncomplete(release.year);
   const saveMutation = useSaveSuperCheck(release.id);
   const [state, setState] = useState<FlowState>(openFirstStep);
-  const [condition, setCondition] = useState<Condition>('carded');
+  const [condition, setCondition] = useState(initialCondition);
   const isOnList = isOnSuperList(release);
   const isSecondStep = state.step === 'tires';
 
@@ -84,6 +88,7 @@ export function SuperCheckFlow({
       >
         <ResultStep
           release={release}
+          condition={condition}
           versions={versions}
           isListIncomplete={isListIncomplete}
           answers={answers}

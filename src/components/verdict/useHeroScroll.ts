@@ -1,5 +1,5 @@
-import { useRef, useState } from 'react';
-import type { ScrollViewProps, ViewProps } from 'react-native';
+import { useCallback, useRef, useState, type Ref } from 'react';
+import type { ScrollView, ScrollViewProps, ViewProps } from 'react-native';
 import {
   clamp,
   useSharedValue,
@@ -7,19 +7,28 @@ import {
 } from 'react-native-reanimated';
 
 interface HeroScroll {
+  scrollViewRef: Ref<ScrollView>;
   /** The part of the hero that has not scrolled out of view, from 1 to 0. */
   visibleFraction: SharedValue<number>;
   isHidden: boolean;
   onHeroLayout: ViewProps['onLayout'];
   onScroll: ScrollViewProps['onScroll'];
+  scrollPastHero: () => void;
 }
 
 /** Tracks the hero, which is the first child of a scroll view. */
 export function useHeroScroll(): HeroScroll {
+  const scrollViewRef = useRef<ScrollView>(null);
   const heroHeight = useRef(Infinity);
   const visibleFraction = useSharedValue(1);
   const [isHidden, setIsHidden] = useState(false);
+  const scrollPastHero = useCallback(() => {
+    const y = Math.ceil(heroHeight.current);
+    scrollViewRef.current?.scrollTo({ y, animated: false });
+  }, []);
   return {
+    scrollViewRef,
+    scrollPastHero,
     visibleFraction,
     isHidden,
     onHeroLayout({ nativeEvent }) {

@@ -1,5 +1,6 @@
 import {
   buildFormInput,
+  buildNewItemValues,
   createGarageFormSchema,
   stepQuantity,
   type GarageFormInput,
@@ -7,7 +8,7 @@ import {
 
 function parseForm(input: Partial<GarageFormInput>) {
   return createGarageFormSchema('USD').safeParse({
-    ...buildFormInput(),
+    ...buildFormInput(buildNewItemValues()),
     ...input,
   });
 }
