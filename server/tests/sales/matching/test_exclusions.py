@@ -19,6 +19,21 @@ def test_count_marks_a_lot(get_rejection_reason, suffix):
     assert get_rejection_reason(suffix) == "lot"
 
 
+@pytest.mark.parametrize("suffix", ["- 4", "- 12", "*3", "2 new on card", "(2 included)"])
+def test_number_without_a_unit_marks_a_lot(get_rejection_reason, suffix):
+    assert get_rejection_reason(suffix) == "lot"
+
+
+@pytest.mark.parametrize("suffix", ["Mix 2", "5 spoke", "5.2", "B-4"])
+def test_number_with_another_meaning_is_clean(get_rejection_reason, suffix):
+    assert get_rejection_reason(suffix) is None
+
+
+@pytest.mark.parametrize("suffix", ["+ gray", "+ Boulevard"])
+def test_item_after_a_plus_sign_marks_a_lot(get_rejection_reason, suffix):
+    assert get_rejection_reason(suffix) == "lot"
+
+
 @pytest.mark.parametrize(
     "suffix",
     ["'67 Camaro", "and Honda", "43/250, Camaro", "& F40", "JJM16 JJJ14", "#43 #63", "/ regular"],
@@ -44,7 +59,17 @@ def test_second_version_marks_a_lot(get_rejection_reason, suffix):
 
 
 @pytest.mark.parametrize(
-    "suffix", ["custom", "wheel swapped", "repainted", "resealed", "rechromed", "style", "replica"]
+    "suffix",
+    [
+        "custom",
+        "wheel swapped",
+        "repainted",
+        "resealed",
+        "rechromed",
+        "style",
+        "replica",
+        "conversion",
+    ],
 )
 def test_modification_marks_a_custom(get_rejection_reason, suffix):
     assert get_rejection_reason(suffix) == "custom"
@@ -52,7 +77,18 @@ def test_modification_marks_a_custom(get_rejection_reason, suffix):
 
 @pytest.mark.parametrize(
     "suffix",
-    ["wheel error", "prototype", "signed", "1:18", "sticker", "card only", "Mini GT", "raffle"],
+    [
+        "wheel error",
+        "prototype",
+        "signed",
+        "1:18",
+        "sticker",
+        "card only",
+        "Mini GT",
+        "raffle",
+        "miscut",
+        "no windows",
+    ],
 )
 def test_other_item_is_unsupported(get_rejection_reason, suffix):
     assert get_rejection_reason(suffix) == "unsupported_item"
@@ -69,6 +105,7 @@ def test_other_item_is_unsupported(get_rejection_reason, suffix):
         "with sticker",
         "from factory sealed set",
         "includes protector",
+        "+ free protector",
         "with normal wear",
     ],
 )

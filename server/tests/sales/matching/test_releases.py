@@ -49,7 +49,7 @@ AMBIGUOUS_CASES = {
     "other collector number": "2026 '82 Toyota Supra 12/250",
     "other number in the series": "'87 Buick Regal GNX Boulevard #12",
     "other series": "2026 '82 Toyota Supra Boulevard",
-    "second series beside a chase claim": "'87 Buick Regal GNX Treasure Hunt + Boulevard",
+    "second series beside a chase claim": "'87 Buick Regal GNX Treasure Hunt & Boulevard",
     "other store": "2015 '55 Chevy Bel Air Gasser Target exclusive",
     "rubber tires on a mainline": "2026 Ford Mustang GTD real riders",
     "Super paint on a mainline": "2026 Ford Mustang GTD spectraflame blue",
@@ -118,6 +118,62 @@ def test_longer_name_excludes_the_name_that_it_contains():
     classifier = TitleClassifier(build_catalog(castings, releases))
 
     assert classifier.classify_title("Hot Wheels 2020 Porsche 911 Rallye", "New").release is None
+
+
+def build_porsche_classifier(line_by_name):
+    """Build a classifier whose castings have one 2025 release each, with the name as its id."""
+    castings = [build_casting(id=name, name=f"Porsche {name}") for name in line_by_name]
+    releases = [
+        build_release(id=name, casting_id=name, year=2025, line=line)
+        for name, line in line_by_name.items()
+    ]
+    return TitleClassifier(build_catalog(castings, releases))
+
+
+def test_partial_name_that_fits_two_castings_is_ambiguous():
+    classifier = build_porsche_classifier(
+        {"911 GT3 Cup": "mainline", "911 GT3 RS Weissach Clubsport": "mainline"}
+    )
+
+    result = classifier.classify_title("Hot Wheels 2025 Porsche 911 GT3", "New")
+
+    assert result.rejection_reason == "ambiguous_release"
+
+
+def test_chase_name_within_the_name_of_another_chase_car_is_ambiguous():
+    classifier = build_porsche_classifier({"911": "treasureHunt", "911 GT3 RS": "treasureHunt"})
+
+    result = classifier.classify_title("Hot Wheels Porsche 911 Treasure Hunt", "New")
+
+    assert result.rejection_reason == "ambiguous_release"
+
+
+def test_chase_claim_and_year_identify_a_shortened_name():
+    classifier = build_porsche_classifier({"911": "mainline", "911 Rallye": "superTreasureHunt"})
+
+    result = classifier.classify_title("Hot Wheels 2025 Porsche 911 STH", "New")
+
+    assert result.release.id == "911 Rallye"
+
+
+def test_chase_claim_alone_does_not_identify_a_shortened_name():
+    classifier = build_porsche_classifier({"911": "mainline", "911 Rallye": "superTreasureHunt"})
+
+    result = classifier.classify_title("Hot Wheels Porsche 911 STH", "New")
+
+    assert result.rejection_reason == "ambiguous_release"
+
+
+def test_other_product_series_contradicts_a_matching_year_and_color():
+    releases = [
+        build_release(id="mainline", year=2025, color="Red"),
+        build_release(id="monster truck", year=2019, series="Monster Trucks"),
+    ]
+    classifier = TitleClassifier(build_catalog([build_casting()], releases))
+
+    result = classifier.classify_title("Hot Wheels Monster Trucks 2025 '82 Toyota Supra red", "New")
+
+    assert result.rejection_reason == "ambiguous_release"
 
 
 def test_name_that_ends_in_custom_after_a_qualifier_is_no_custom():

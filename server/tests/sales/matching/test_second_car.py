@@ -41,6 +41,36 @@ def test_keyword_that_names_a_casting_of_another_year_or_line_is_no_second_car(o
     assert result.release.id == "Porsche 356A Speedster"
 
 
+def test_second_model_without_its_make_marks_a_lot():
+    classifier = build_classifier({"'18 Camaro SS": {}})
+
+    result = classifier.classify_title("Hot Wheels 18 Camaro SS Corvette", "New")
+
+    assert result.rejection_reason == "lot"
+
+
+def test_model_beside_a_name_without_one_is_no_second_car():
+    classifier = build_classifier({"Hot Bird": {}})
+
+    assert classifier.classify_title("Hot Wheels Hot Bird Firebird", "New").release.id == "Hot Bird"
+
+
+def test_synonym_of_the_model_is_no_second_car():
+    classifier = build_classifier({"Kawa-Bug-A": {}, "Volkswagen Beetle": {}})
+
+    result = classifier.classify_title("Hot Wheels Kawa-Bug-A VW Beetle", "New")
+
+    assert result.release.id == "Kawa-Bug-A"
+
+
+def test_synonym_after_a_conjunction_marks_a_lot():
+    classifier = build_classifier({"Kawa-Bug-A": {}, "Volkswagen Beetle": {}})
+
+    result = classifier.classify_title("Hot Wheels Kawa-Bug-A & VW Beetle", "New")
+
+    assert result.rejection_reason == "lot"
+
+
 def test_keyword_that_completes_another_name_is_no_second_car():
     classifier = build_classifier({"'94 Audi Avant RS2": {}, "Audi Quattro": {}})
 

@@ -9,7 +9,12 @@ from itertools import pairwise
 
 from castmark.catalog.schemas import Casting
 from castmark.sales.matching.title import YEAR_PATTERN
-from castmark.sales.matching.vocabulary import GENERIC_WORDS, GROUP_BY_MAKE, MINOR_WORDS
+from castmark.sales.matching.vocabulary import (
+    GENERIC_WORDS,
+    GROUP_BY_MAKE,
+    GROUP_BY_MODEL,
+    MINOR_WORDS,
+)
 from castmark.sales.matching.words import split_words
 
 # Weights are integers, so that their sum does not depend on the iteration order of a set.
@@ -40,6 +45,7 @@ class CastingName:
     # The "82" of "'82 Toyota Supra".
     model_year_word: str | None
     make_groups: frozenset[str]
+    model_groups: frozenset[str]
 
     def sum_weights(self, words: Iterable[str]) -> int:
         return sum(map(self.weight_by_word.__getitem__, words))
@@ -84,6 +90,7 @@ def _parse_name(casting: Casting, text: str) -> CastingName:
         pair_compounds=frozenset(map("".join, pairwise(words))),
         model_year_word=model_year_word,
         make_groups=frozenset(filter(None, map(GROUP_BY_MAKE.get, main_words))),
+        model_groups=frozenset(filter(None, map(GROUP_BY_MODEL.get, words))),
     )
 
 

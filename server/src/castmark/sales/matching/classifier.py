@@ -4,7 +4,9 @@ from typing import NamedTuple
 
 from castmark.catalog.schemas import CatalogDelta, Release
 from castmark.sales.matching.candidate import build_candidate
+from castmark.sales.matching.casting_names import build_casting_names
 from castmark.sales.matching.conditions import classify_condition
+from castmark.sales.matching.counts import has_unexplained_digit
 from castmark.sales.matching.exclusions import find_exclusion
 from castmark.sales.matching.mentions import MentionFinder
 from castmark.sales.matching.releases import ReleaseSelector
@@ -29,8 +31,12 @@ class TitleClassifier:
         candidates = [
             build_candidate(release) for release in catalog.releases if not release.is_retired
         ]
-        self._mention_finder = MentionFinder(catalog.castings, candidates)
-        self._release_selector = ReleaseSelector(candidates)
+        casting_ids = {candidate.release.casting_id for candidate in candidates}
+        names = build_casting_names(
+            [casting for casting in catalog.castings if casting.id in casting_ids]
+        )
+        self._mention_finder = MentionFinder(names, candidates)
+        self._release_selector = ReleaseSelector(names, candidates)
 
     def classify_title(self, title_text: str, marketplace_condition: str) -> Classification:
         if len(title_text) > MAX_TITLE_LENGTH:
@@ -44,7 +50,7 @@ class TitleClassifier:
         candidate = self._release_selector.select_candidate(mentions, condition == "carded")
         if candidate is None:
             return Classification(None, None, "ambiguous_release")
-        if any(
+        if has_unexplained_digit(mentions, candidate) or any(
             self._release_selector.has_related_release(match.name.casting_id, candidate)
             for match in find_possible_second_names(mentions)
         ):

@@ -5,15 +5,22 @@ import re
 from castmark.catalog.text import normalize_name
 from castmark.sales.schemas import Condition
 
-_PACKAGING = r"(?:the |its )?(?:original )?(?:card|package|packaging|blister|box)"
+_PACKAGING = r"(?:the |its |a )?(?:original )?(?:card|pack(?:age|aging|et)?|pkg|blister|box)"
 _NEVER_OPENED_PATTERN = re.compile(
-    rf"\b(?:never|not) (?:been )?(?:opened|loose|(?:removed from|out of) {_PACKAGING})"
+    r"\b(?:never|not) (?:been )?"
+    rf"(?:open(?:ed)?|loose|(?:(?:removed|taken) from|(?:taken )?out of) {_PACKAGING})\b"
 )
-# Sellers say this of loose and of carded cars.
-_NEVER_PLAYED_PATTERN = re.compile(r"\b(?:never|not) (?:been )?played with")
+# Sellers say these of loose and of carded cars. A box can be the shipping case.
+_NEUTRAL_PATTERN = re.compile(
+    r"\b(?:(?:never|not) (?:been )?played with|blister fresh|fresh from (?:the )?box"
+    r"|(?:with|collectors?|cut) card)\b"
+)
 _LOOSE_PATTERN = re.compile(
     r"\b(?:loo?se|opened|uncarded|decarded|unboxed|unpackaged|unpacked|unsealed|not carded|oob"
-    rf"|played with|play ?worn|(?:no|without|out of|off|removed from|open) {_PACKAGING})\b"
+    r"|played with|play ?worn|blister pull(?:ed)?"
+    r"|(?<!wide )(?<!doors )(?<!hood )open"
+    r"(?! (?:door|engine|fire|for|hole|hood|road|roof|to|wheel))"
+    rf"|(?:no|not [io]n|without|out of|off|(?:removed|pulled|taken|fresh) from) {_PACKAGING})\b"
 )
 _CARDED_PATTERN = re.compile(
     r"\b(?:carded|sealed|unopened|unpunched|mo[ms]?c|noc|b?ni[bp]|mi[bp]|[mn]is[bp]|nrf[bp]"
@@ -28,7 +35,7 @@ _NEW_MARKETPLACE_CONDITIONS = {"new", "brand new", "new with box", "new with tag
 
 def classify_condition(text: str, marketplace_condition: str) -> Condition | None:
     """Return the condition that the tokenized title `text` states, or else the marketplace's."""
-    text = _NEVER_OPENED_PATTERN.sub("unopened", _NEVER_PLAYED_PATTERN.sub("", text))
+    text = _NEVER_OPENED_PATTERN.sub("unopened", _NEUTRAL_PATTERN.sub("", text))
     text, loose_phrase_count = _LOOSE_PATTERN.subn("", text)
     is_carded = _CARDED_PATTERN.search(text)
     if loose_phrase_count:

@@ -29,18 +29,22 @@ _UNSUPPORTED_PATTERN = _compile_phrases(
     r"match ?box|mbx|mini ?gt|m2 machines?|green ?light|johnny lightning|tomica|majorette|maisto",
     r"jada|auto ?world|inno ?64|tarmac works|kaido house|pop race|bb?urago|kyosho|welly|ertl|lego",
     r"racing champions|mega (?:construx|bloks)|brick shop|alloy|scale\d\d|1of43",
+    r"siku|like hotwheels|(?:remote|radio) control\w*",
     # Listings that offer a choice or a chance.
     r"you (?:pick|select)|u ?pick|pick|choose|choice|select (?:your|from)|singles|random|assorted",
-    r"possible|possibly|maybe|chance|unsearched|mystery (?:box|bag|pack)|grab bag|raffle|deposit",
+    r"possible|possibly|maybe|chance|unsearched|(?:grab|chase) bag|raffle|win|deposit",
+    r"mystery (?:box|bag|pack)",
     # Cars whose price is not that of the production release.
-    r"errors?|defect\w*|mis ?(?:card|pack|print|match)\w*|wrong|missing|upside down|backwards",
+    r"errors?|defect\w*|mis ?(?:align|card|cut|match|pack|print|spell|take)\w*|wrong|missing",
+    r"upside down|backwards?|flipped|off cent\w+|no (?:\w+ )?(?:tampo|wheel|window|interior)s?",
     r"un ?spun|un ?rivet\w*|prototype|proto|pre ?production|test (?:shot|run)|fep",
-    r"sample|resin|employee|signed|autograph\w*|graded|afa|cas \d\d|psa|broken|junk",
-    r"no (?:\w+ )?tampos?|for (?:parts|restoration)",
+    r"sample|resin|employee|signed|autograph\w*|coa|graded|slabbed|afa|dca|cas \d\d|psa",
+    r"broken|detached|junk|for (?:parts|restoration)",
     # Items other than a car.
     rf"empty|no car|not included|(?:card|cardback|blister|box|package|body|hood|{_ACCESSORY}) only",
     rf"{_ACCESSORY} for|for hotwheels|fits|compatible|replacement|axles|holder|rack|shelf",
-    r"display (?:stand|frame)|diorama|poster|key ?ring",
+    r"display (?:stand|frame)|diorama|poster|key ?ring|lanyard|ticket|insert|launcher|virtual",
+    r"wall art|(?:metal|tin) sign|(?<!with )trading card",
     r"art print|canvas|key ?chain|t ?shirt|shirt|hoodie|hat|magnet|mug|ornament|nfth?|digital",
     r"(?<!with )(?<!and )(?<!no )(?<!sealed )(?:button|badge|patch|pin|sticker|decal)s?",
 )
@@ -48,31 +52,39 @@ _CUSTOM_PATTERN = _compile_phrases(
     r"customs?|customi[sz]ed|kustom|wheel ?swap\w*|swap(?:s|ped)?|re ?paint(?:ed)?|hand ?painted",
     r"restored|restoration|resto|touch(?:ed)? ?ups?|re ?(?:sealed|carded|glued|chromed)",
     r"repro|reproduction|replica card|tribute|fake|bootleg|hand ?made",
-    r"code (?:3|three)|s?th (?:style|look|inspired|replica)",
+    r"code (?:3|three)|s?th (?:style|look|inspired|replica)|(?:like|version of) (?:a |the )?s?th",
+    r"conversion|converted|superi[sz]ed|aftermarket|stripped|clear ?coated",
     r"modded|drilled|detailed|weathered|lowered|upgraded|3d printed|ooak|one of a kind|1of1",
 )
 _LOT_PATTERN = _compile_phrases(
     r"lots?|lot(?:of)?\d+|joblot|bundle|bulk|pair|duo|trio|both|combo|sets?|dozen|team transport",
+    r"lote|lotto|konvolut|multiples?|several|twins|doubles|duplicates|consecutive|sequential|etc",
+    r"(?:full|entire|whole) (?:series|wave|mix|run|collection)|cards|army builder",
     r"zamacs|supers|sths|variations|variants|versions|colors|colours|recolors|colorways",
-    r"x ?\d\d?(?<![x ]1)|(?:[2-9]|[1-9]\d) ?x(?! \d )|hotwheels [2-9](?! fast| spoke| pack| car)",
-    rf"(?:qty|quantity|all|plus|(?:case|box|pack|group|collection) of) ?{_COUNT}",
+    r"x ?\d\d?(?<![x ]1)|(?:[2-9]|[1-9]\d) ?x(?! \d )",
+    rf"(?:qty|quantity|all|plus|(?:case|box|pack|group|collection|quantity) of) ?{_COUNT}",
     rf"{_COUNT} ?(?:different|total|count|ct|pcs?|pieces?|units|items|of them|for 1)",
-    rf"{_COUNT} ?(?:[a-z_]+ )?(?:cars|vehicles)|[2-9] trucks|(?:and|plus) {_COUNT}(?! spoke)",
-    r"(?:sealed|full|master|unopened) case(?! [a-q] )|(?:long|short) (?:card )?and (?:long|short)",
+    rf"{_COUNT} ?(?:[a-z_]+ )?(?:cars|vehicles)|(?:and|plus) {_COUNT}(?! spoke)",
+    r"(?:sealed|full|master|unopened|factory) case(?! [a-q] | fresh)",
+    r"(?:long|short) (?:card )?and (?:long|short)",
     r"(?<!tri )(?:two|three|four|five|six|ten)(?! tone| door| wheel| spoke)",
     r"(?:and|plus|with) (?:the |a |\d )?(?:bonus|extras?|more)",
     rf"(?:and|plus|with) (?:\w+ ){{0,2}}{_REGULAR_VERSION}(?! card| wear| ship)",
-    r"(?:mainline|regular|reg) (?:and|plus) super|(?:and|plus|with) (?:the |a |\d )?s?th",
+    r"(?:mainline|regular|reg|th) (?:and|plus) super|(?:and|plus|with) (?:the |a |\d )?s?th",
     rf"(?<=^ )(?!\d\d){_COUNT}|complete(?! with)|others?|(?<! [a-q] )case with",
     r"(?:includes|including)(?! (?:a |free )?(?:protect|clamshell|case))",
-    r"sth (?:\w+ )*regular|regular (?:\w+ )*sth|(?:free|bonus|extra) (?:car|mainline)",
+    r"(?:sth|super) (?:\w+ )*reg(?:ular)?|reg(?:ular)? (?:\w+ )*(?:sth|super)",
+    r"(?:free|bonus|extra) (?:car|gift|mainline)",
 )
-# "(2)", "1-5", "12 Hot Wheels", "2 Treasure Hunts" and "Treasure Hunt/Mainline".
+# "(2)", "1-5", "12 Hot Wheels", a trailing "- 12" and "Treasure Hunt/Mainline".
 _COUNT_PATTERN = re.compile(
     r"[(\[*] ?(?:[2-9]|1\d) ?[)\]*]|(?<![\w-])1-(?:[2-9]|1\d)\b(?! ?days?)"
     r"|^\W*(?<![#'’‘])(?:[2-9]|1\d)[ -]+(?:\d{4} )?hot ?wheels"
-    r"| (?<!of )[2-9] (?:super )?treasure hunts|(?:hunt|sth) ?/ ?main ?line",
-    re.IGNORECASE,
+    r"| - ?1\d$|(?:hunt|sth) ?/ ?main ?line"
+)
+# A separate plus sign adds a second item, unless that is packaging or shipping.
+_ADDED_ITEM_PATTERN = re.compile(
+    r" \+(?! ?(?:\w+ ){0,2}(?:protect|clamshell|case|ship|furious|2\b))"
 )
 _ORIGIN_PATTERN = _compile_phrases(r"from (?:\w+ ){0,5}(?:set|case)")
 _PACK_PATTERN = _compile_phrases(rf"{_COUNT} ?(?:car )?(?:pack|pk)s?|multipack|gift ?pack")
@@ -90,9 +102,11 @@ def find_exclusion(mentions: Mentions) -> RejectionReason | None:
         return "unsupported_item"
     if _CUSTOM_PATTERN.search(text):
         return "custom"
+    lowercase_text = title.original_text.lower()
     is_lot = (
         _LOT_PATTERN.search(text)
-        or _COUNT_PATTERN.search(title.original_text)
+        or _COUNT_PATTERN.search(lowercase_text)
+        or _ADDED_ITEM_PATTERN.search(lowercase_text)
         or (mentions_pack(title) and not _PACK_CAR_PATTERN.search(f" {title.text} "))
         or has_second_car(mentions)
     )

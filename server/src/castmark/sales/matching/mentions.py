@@ -5,9 +5,8 @@ from collections.abc import Sequence
 from typing import NamedTuple
 
 from castmark.catalog.grouping import group_by
-from castmark.catalog.schemas import Casting
 from castmark.sales.matching.candidate import Candidate
-from castmark.sales.matching.casting_names import build_casting_names
+from castmark.sales.matching.casting_names import CastingName
 from castmark.sales.matching.name_index import CastingNameIndex, NameMatch
 from castmark.sales.matching.spelling import SpellingIndex
 from castmark.sales.matching.title import Title
@@ -31,9 +30,7 @@ class Mentions(NamedTuple):
 
 
 class MentionFinder:
-    def __init__(self, castings: Sequence[Casting], candidates: Sequence[Candidate]) -> None:
-        casting_ids = {candidate.release.casting_id for candidate in candidates}
-        names = build_casting_names([casting for casting in castings if casting.id in casting_ids])
+    def __init__(self, names: Sequence[CastingName], candidates: Sequence[Candidate]) -> None:
         all_series = {candidate.series for candidate in candidates}
         self._casting_ids_by_series_phrase: defaultdict[str, set[str]] = defaultdict(set)
         for candidate in candidates:

@@ -9,6 +9,7 @@ from castmark.sales.matching.vocabulary import (
     DESCRIPTIVE_WORDS,
     GENERIC_WORDS,
     GROUP_BY_MAKE,
+    GROUP_BY_MODEL,
     MAKE_WORDS,
     MINOR_WORDS,
 )
@@ -23,7 +24,7 @@ _DIGIT_PATTERN = re.compile(r"\d")
 
 
 def has_second_car(mentions: Mentions) -> bool:
-    """Return whether the title has a second number, model year, make or casting name."""
+    """Return whether the title has a second number, model year, make, model or casting name."""
     if not mentions.name_matches:
         return False
     title = mentions.title
@@ -33,6 +34,7 @@ def has_second_car(mentions: Mentions) -> bool:
     return (
         _has_second_number(mentions)
         or _has_second_make(best_match, other_words)
+        or _has_second_model(mentions)
         or any(
             _is_second_name(match, mentions)
             for match in other_matches
@@ -51,6 +53,7 @@ def find_possible_second_names(mentions: Mentions) -> list[NameMatch]:
         match
         for match in other_matches
         if _is_independent_name(match, used_words, mentions.likely_series_words)
+        and not _is_synonym(match, best_match)
     ]
 
 
@@ -86,6 +89,20 @@ def _has_second_make(best_match: NameMatch, other_words: set[str]) -> bool:
     return len(makes) > max(len(own_makes), 1)
 
 
+def _has_second_model(mentions: Mentions) -> bool:
+    """Allow one model beside a name that has none, as in "Hot Bird Firebird"."""
+    own_models = mentions.name_matches[0].name.model_groups
+    models = own_models.union(filter(None, map(GROUP_BY_MODEL.get, mentions.title.words)))
+    return len(models) > max(len(own_models), 1) and not _has_one_number(mentions)
+
+
+def _is_synonym(match: NameMatch, best_match: NameMatch) -> bool:
+    """Return whether `match` only renames the model, as "VW Beetle" does after "Käfer Racer"."""
+    words = match.title_words - best_match.title_words - MAKE_WORDS
+    models = {GROUP_BY_MODEL.get(word) for word in words if len(word) > 1}
+    return bool(models) and models <= best_match.name.model_groups
+
+
 def _is_second_name(match: NameMatch, mentions: Mentions) -> bool:
     """Distinguish another car from search keywords, such as "Quattro" after an Audi."""
     title, best_match = mentions.title, mentions.name_matches[0]
@@ -94,7 +111,7 @@ def _is_second_name(match: NameMatch, mentions: Mentions) -> bool:
     is_whole_model = match.missing_words.isdisjoint(match.name.distinctive_words)
     if is_whole_model and _is_other_list_item(match, best_match, title):
         return True
-    if _has_one_number(mentions):
+    if _has_one_number(mentions) or _is_synonym(match, best_match):
         return False
     own_makes = best_match.name.make_groups
     has_other_make = own_makes and not match.name.make_groups <= own_makes

@@ -17,8 +17,9 @@ from castmark.sales.matching.words import MAX_COMPOUND_WORD_COUNT, index_compoun
 MIN_PHRASE_LENGTH = 2
 # Each of these names a series wherever it occurs in the series' full name.
 KEY_PHRASES = parse_words("""
-    boulevard carculture classics convention fastfurious membership nationals neoclassics
-    popculture rededition rlc selections
+    boulevard carculture classics colorshifters convention fastfurious membership monsterjam
+    monstertrucks mysterymodels nationals neoclassics neonspeeders popculture pullback rededition
+    rlc selections
 """)
 # Series names that titles use as plain descriptions.
 _INCIDENTAL_PHRASES = parse_words("""

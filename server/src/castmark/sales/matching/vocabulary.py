@@ -18,6 +18,17 @@ _MAKE_GROUPS = parse_words("""
 GROUP_BY_MAKE = {make: group for group in _MAKE_GROUPS for make in group.split("/")}
 MAKE_WORDS = frozenset(GROUP_BY_MAKE)
 
+# The models that sellers name without a make. A slash joins the names that one car can have.
+_MODEL_GROUPS = parse_words("""
+    240z/300zx/350z/370z/fairlady 911/930/934/935/964/993/carrera ae86/corolla aventador
+    barracuda/cuda batcopter batmobile beetle/bug/kafer belair/nomad blazer boxster bronco camaro
+    cayman celica/supra challenger charger chevelle/malibu chiron civic/crx corvette countach
+    cybertruck diablo escort f40 f50 firebird focus gallardo golf huracan impala impreza/wrx integra
+    lancer miata mustang nova nsx panamera rx7 s2000 silverado silvia/180sx/240sx skyline/gtr tacoma
+    taycan testarossa thunderbird torino tundra veyron viper
+""")
+GROUP_BY_MODEL = {model: group for group in _MODEL_GROUPS for model in group.split("/")}
+
 BRAND_WORDS = parse_words("hotwheels hw redline rlc sth th")
 
 STORE_WORDS = parse_words("dollar gamestop kmart kroger target toysrus walgreens walmart")

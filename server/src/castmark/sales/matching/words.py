@@ -37,7 +37,7 @@ _PATTERN_BY_CANONICAL_WORD = {
     "redline": r"red ?lines?",
     "realriders": r"real ?riders?|rrs?|rubber (?:tires?|tyres?|wheels?)",
     "spectraflame": r"spectra ?flame",
-    "mainline": r"main ?lines?",
+    "mainline": r"main ?liner?s?",
     "multipack": r"multi ?pack",
     "fastfurious": r"fast (?:and |n )?(?:the )?furious|f and f|fnf",
     "chevrolet": r"chevy",
@@ -56,8 +56,9 @@ _PATTERN_BY_CANONICAL_WORD = {
     "edition": r"editions",
     "exclusive": r"excl|exclusives?",
 }
+# A leading space is faster to search for than a word boundary.
 _PHRASE_PATTERN = re.compile(
-    r"\b(?:{})\b".format(
+    r" (?:{})\b".format(
         "|".join(f"(?P<{word}>{pattern})" for word, pattern in _PATTERN_BY_CANONICAL_WORD.items())
     )
 )
@@ -70,7 +71,7 @@ def split_words(text: str) -> list[str]:
     text = text.lower()
     for pattern, replacement in _SYMBOL_REPLACEMENTS:
         text = pattern.sub(replacement, text)
-    text = _PHRASE_PATTERN.sub(lambda match: str(match.lastgroup), normalize_name(text))
+    text = _PHRASE_PATTERN.sub(lambda match: f" {match.lastgroup}", f" {normalize_name(text)}")
     return _CHASSIS_CODE_PATTERN.sub(r"\1", text).split()
 
 
