@@ -12,6 +12,7 @@ const DEVICE_IMPORTS = {
     '@react-native-community/netinfo',
     '@react-native-ml-kit/*',
     'expo-haptics',
+    'expo-keep-awake',
     'react-native-fs',
     'react-native-keychain',
     'react-native-nitro-*',

@@ -1,3 +1,4 @@
+import { useKeepAwake } from 'expo-keep-awake';
 import {
   type ReactElement,
   useEffect,
@@ -73,21 +74,30 @@ export function Viewfinder({
   }
 
   return (
-    <Camera
-      ref={cameraRef}
-      style={StyleSheet.absoluteFill}
-      device="back"
-      outputs={[photoOutput]}
-      isActive={isActive}
-      // Photos match the viewfinder even when the phone is tilted or flat.
-      orientationSource="interface"
-      resizeMode="cover"
-      // The default Android surface does not support layering or transitions.
-      implementationMode="compatible"
-      onStarted={handleStarted}
-      onError={onError}
-    />
+    <>
+      {isActive && subject === 'pegs' && <WakeLock />}
+      <Camera
+        ref={cameraRef}
+        style={StyleSheet.absoluteFill}
+        device="back"
+        outputs={[photoOutput]}
+        isActive={isActive}
+        // Photos match the viewfinder even when the phone is tilted or flat.
+        orientationSource="interface"
+        resizeMode="cover"
+        // The default Android surface does not support layering or transitions.
+        implementationMode="compatible"
+        onStarted={handleStarted}
+        onError={onError}
+      />
+    </>
   );
+}
+
+/** Prevents the screen from locking, since sweeping pegs involves no touch. */
+function WakeLock(): null {
+  useKeepAwake();
+  return null;
 }
 
 /**

@@ -1,4 +1,5 @@
 import { act, render } from '@testing-library/react-native';
+import { useKeepAwake } from 'expo-keep-awake';
 import { createRef } from 'react';
 import { Camera, VisionCamera } from 'react-native-vision-camera';
 
@@ -7,6 +8,7 @@ import { createCamera } from '../camera';
 import { Viewfinder } from '../Viewfinder';
 
 jest.mock('../files', () => ({}));
+jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
 jest.mock('react-native-vision-camera', () => ({
   Camera: jest.fn(),
   CommonResolutions: {},
@@ -134,6 +136,21 @@ describe('Viewfinder', () => {
 
     expect(controller.setZoom).toHaveBeenCalledWith(expected);
   });
+
+  test.each([
+    ['pegs', true, true],
+    ['pegs', false, false],
+    ['card', true, false],
+  ] as const)(
+    'with subject %s and isActive %s, holding a wake lock is %s',
+    (subject, isActive, expected) => {
+      const { mock } = jest.mocked(useKeepAwake).mockClear();
+
+      renderViewfinder({ subject, isActive });
+
+      expect(mock.calls.length > 0).toBe(expected);
+    },
+  );
 
   test('resolves a cancelled focus request', async () => {
     const { focusTo, ref } = renderViewfinder();
