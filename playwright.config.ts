@@ -5,6 +5,9 @@ const TEST_ENVIRONMENT = {
   API_PORT: '8391',
   PREVIEW_PORT: '5391',
   BUILD_DIRECTORY: 'build/e2e',
+  // The browsers share the processor with OCR.
+  IDENTIFY_THREAD_COUNT: '1',
+  IDENTIFY_TIMEOUT_SECONDS: '14',
 };
 
 const STARTUP_TIMEOUT_MS = 180_000;
