@@ -41,6 +41,16 @@ def test_retooled_base_matches_by_a_later_toy_number():
     assert list_reasons(rank_texts("GTB37", "MATTEL"))[0] == ("GTB37", "castingNumber")
 
 
+def test_name_overrides_a_number_misread_as_that_of_another_casting():
+    castings = [
+        build_casting(id="fish", name="Fast Fish", casting_numbers=["L9929"]),
+        build_casting(id="audi", name="Audi R8", casting_numbers=["L9928"]),
+    ]
+    releases = [build_release(id=casting.id, casting_id=casting.id) for casting in castings]
+    lines = build_lines("FAST FISH", "L9928", "MATTEL")
+    assert list_release_ids(rank_base(build_index(releases, castings), lines)) == ["fish"]
+
+
 def test_base_code_selects_the_release():
     assert list_reasons(rank_texts("FAST FISH TM", "A12"))[0] == ("L9929", "baseCode")
 
@@ -67,10 +77,20 @@ def test_one_word_of_an_unknown_name_is_no_match():
     assert rank_base(index, build_lines("'98 CHEVROLET CORVETTE", "MATTEL")) == []
 
 
+@pytest.mark.parametrize(("year", "expected_ids"), [(2007, ["L9929", "JJM12"]), (1999, [])])
+def test_approximate_name_must_fit_the_copyright_year(year, expected_ids):
+    assert list_release_ids(rank_texts("FAST FISN", f"{year} MATTEL")) == expected_ids
+
+
+def test_misread_matchbox_logo_is_not_a_casting_name():
+    index = build_index([build_release()], [build_casting(name="Mach Go")])
+    assert rank_base(index, build_lines("MATCHGO", "MATTEL")) == []
+
+
 def test_number_with_low_confidence_is_no_match():
     assert rank_texts("L9929", "MATTEL", confidence=0.6) == []
 
 
-@pytest.mark.parametrize("text", ["MATCHBOX", "1:64", "MB667 THAILAND"])
+@pytest.mark.parametrize("text", ["MATCHBOX", "MAYCHBO", "1:64", "CHINA1:60", "MB667 THAILAND"])
 def test_base_of_another_brand_is_no_match(text):
     assert rank_texts("'68 COUGAR", "MATTEL", text) == []

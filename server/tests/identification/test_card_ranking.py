@@ -12,6 +12,8 @@ CASTINGS = [
     build_casting(id="bot", name="Bot Wheels"),
     build_casting(id="mario", name="Mario"),
     build_casting(id="cool", name="Cool-One (1976)"),
+    build_casting(id="beast", name="Street Beast"),
+    build_casting(id="second-fish", name="Fast Fish 2"),
 ]
 RED = build_release(toy_number="HKG87", collector_number="167/250", series="Then and Now 3/10")
 NEWER = build_release(toy_number="HTB12", year=2024, collector_number="012/250")
@@ -179,3 +181,48 @@ def test_other_brand_is_no_match(text):
 
 def test_mention_of_another_brand_does_not_reject_a_toy_number():
     assert list_release_ids(rank_texts("HKG87-N9C0", "FITS MATCHBOX SETS"))[0] == "HKG87"
+
+
+def test_short_name_overrides_a_misread_toy_number():
+    assert list_reasons(rank_texts("HKG87-N9C0", "FAST FISH"))[0] == ("HKG37", "castingName")
+
+
+def test_short_name_confirms_a_toy_number_without_suffix():
+    releases = [build_release(toy_number="4362", casting_id="fish")]
+    assert list_reasons(rank_texts("4362", "FAST FISH", releases=releases)) == [
+        ("4362", "toyNumber")
+    ]
+
+
+def test_series_position_confirms_a_short_name():
+    releases = [build_release(casting_id="fish", series="Team Wheels 4/5")]
+    assert list_release_ids(rank_texts("FAST FISH", "4/5", releases=releases)) == ["HKG87"]
+
+
+def test_modern_collector_number_does_not_match_an_old_release():
+    releases = [build_release(year=2001, collector_number="105")]
+    assert list_reasons(rank_texts(NAME, "105/250", releases=releases)) == [
+        ("HKG87", "castingName")
+    ]
+
+
+def build_series(series):
+    return [
+        build_release(id=casting_id, casting_id=casting_id, series=series)
+        for casting_id in ("fish", "bot", "mario", "cool")
+    ]
+
+
+def test_series_name_does_not_match_a_similar_casting_name():
+    releases = [*build_series("Street Beasts"), build_release(casting_id="beast")]
+    assert rank_texts("HOTWHEELS", "STREET BEASTS", releases=releases) == []
+
+
+def test_name_outranks_a_casting_that_is_named_like_the_series():
+    releases = [*build_series("Street Beast"), build_release(casting_id="beast")]
+    matches = rank_texts("HOTWHEELS", "STREET BEAST", "MARIO", releases=releases)
+    assert list_release_ids(matches) == ["mario"]
+
+
+def test_exact_name_does_not_match_a_longer_name():
+    assert rank_texts("FAST FISH", releases=[FISH, build_release(casting_id="second-fish")]) == []

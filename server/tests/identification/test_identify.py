@@ -8,7 +8,7 @@ from unittest.mock import Mock
 
 import pytest
 from fastapi.testclient import TestClient
-from PIL import ExifTags, Image, ImageEnhance
+from PIL import ExifTags, Image, ImageDraw, ImageEnhance
 
 from castmark.identification.scheduler import OverloadError, ScanScheduler
 from castmark.main import create_app
@@ -71,6 +71,15 @@ def test_12_megapixel_photo_with_exif_rotation_is_identified(client):
 def test_front_is_identified_by_name_collector_number_and_color(client, car_color, expected_id):
     suggestion = identify_image(client, draw_card_front(car_color=car_color))[0]
     assert (suggestion["releaseId"], suggestion["matchReason"]) == (expected_id, "collectorNumber")
+
+
+def test_back_with_a_collector_number_is_read_down_to_its_small_toy_number(client):
+    image = draw_card_back(toy_number="")
+    draw = ImageDraw.Draw(image)
+    draw.text((600, 60), "167/250", "black", font_size=36)
+    draw.text((60, 1110), "HKK20-N9C0", "black", font_size=12)
+    suggestion = identify_image(client, image)[0]
+    assert (suggestion["releaseId"], suggestion["matchReason"]) == ("HKK20", "toyNumber")
 
 
 def test_front_of_another_brand_has_no_suggestion(client):

@@ -4,11 +4,18 @@ import re
 from collections import defaultdict
 from collections.abc import Sequence
 
+from rapidfuzz.distance import Levenshtein
+
 from castmark.catalog.schemas import Release
 from castmark.identification import brands, codes
 from castmark.identification.catalog_index import CatalogIndex
 from castmark.identification.matches import Match, select_best_castings, sort_matches
-from castmark.identification.names import NameMatch, list_phrases
+from castmark.identification.names import (
+    CLOSE_SIMILARITY,
+    EXACT_SIMILARITY,
+    NameMatch,
+    list_phrases,
+)
 from castmark.identification.schemas import MatchReason
 from castmark.identification.text_line import TextLine
 
@@ -19,8 +26,7 @@ NOT_BEFORE_COPYRIGHT_SCORE = 2
 COPYRIGHT_YEAR_SCORE = 0.5
 
 MIN_UNCONFIRMED_NUMBER_CONFIDENCE = 0.8
-CLOSE_SIMILARITY = 0.8
-EXACT_SIMILARITY = 0.92
+MAX_YEARS_FROM_COPYRIGHT_TO_RELEASE = 2
 MIN_NAME_LENGTH = 4
 MIN_LONG_NAME_LENGTH = 8
 
@@ -34,11 +40,21 @@ def rank_base(index: CatalogIndex, lines: Sequence[TextLine]) -> list[Match]:
         return []
     names = index.names.match_phrases(list_phrases(lines))
     has_mark = brands.shows_hot_wheels_mark(lines)
-    number_confidences = _match_casting_numbers(index, lines, names, has_mark)
-    named_ids = [key for key, name in names.items() if _is_credible_name(name, has_mark)]
-    base_codes = {code for line in lines for code in codes.find_base_codes(line.text)}
     years = [year for line in lines for year in codes.find_copyright_years(line.text)]
     copyright_year = max(years, key=years.count, default=None)
+    named_ids = [
+        casting_id
+        for casting_id, name in names.items()
+        if _is_credible_name(name, has_mark)
+        and (name.similarity == 1 or _fits_copyright_year(index, casting_id, copyright_year))
+    ]
+    readings = [
+        reading
+        for reading in codes.find_toy_numbers(lines)
+        if not _is_misreading(index, reading.toy_number, named_ids)
+    ]
+    number_confidences = _match_casting_numbers(index, readings, names, has_mark)
+    base_codes = {code for line in lines for code in codes.find_base_codes(line.text)}
 
     matches = []
     for casting_id in dict.fromkeys([*number_confidences, *named_ids]):
@@ -56,11 +72,14 @@ def rank_base(index: CatalogIndex, lines: Sequence[TextLine]) -> list[Match]:
 
 
 def _match_casting_numbers(
-    index: CatalogIndex, lines: Sequence[TextLine], names: dict[str, NameMatch], has_mark: bool
+    index: CatalogIndex,
+    readings: Sequence[codes.ToyNumberReading],
+    names: dict[str, NameMatch],
+    has_mark: bool,
 ) -> dict[str, float]:
     """Return the best confidence of each casting whose number was read, by its id."""
     confidences: dict[str, float] = defaultdict(float)
-    for reading in codes.find_toy_numbers(lines):
+    for reading in readings:
         is_stray = bool(_STRAY_NUMBER_PATTERN.fullmatch(reading.toy_number))
         is_certain = has_mark and reading.confidence >= MIN_UNCONFIRMED_NUMBER_CONFIDENCE
         for casting_id in _find_casting_ids(index, reading.toy_number):
@@ -68,6 +87,18 @@ def _match_casting_numbers(
             if similarity >= CLOSE_SIMILARITY or (not is_stray and (is_certain or similarity)):
                 confidences[casting_id] = max(confidences[casting_id], reading.confidence)
     return confidences
+
+
+def _is_misreading(index: CatalogIndex, number: str, named_ids: Sequence[str]) -> bool:
+    """Return whether `number` is not a named casting's, but one character away from one's."""
+    return set(named_ids).isdisjoint(_find_casting_ids(index, number)) and any(
+        Levenshtein.distance(number, casting_number) == 1
+        for casting_id in named_ids
+        for casting_number in (
+            *index.casting_by_id[casting_id].casting_numbers,
+            *(release.toy_number or "" for release in index.releases_by_casting_id[casting_id]),
+        )
+    )
 
 
 def _find_casting_ids(index: CatalogIndex, number: str) -> list[str]:
@@ -79,9 +110,18 @@ def _find_casting_ids(index: CatalogIndex, number: str) -> list[str]:
 
 
 def _is_credible_name(name: NameMatch, has_mark: bool) -> bool:
+    if name.is_ambiguous:
+        return False
     is_exact = name.similarity >= EXACT_SIMILARITY and name.name_length >= MIN_NAME_LENGTH
     is_long = name.similarity >= CLOSE_SIMILARITY and name.name_length >= MIN_LONG_NAME_LENGTH
     return (is_exact or is_long) if has_mark else (is_exact and is_long)
+
+
+def _fits_copyright_year(index: CatalogIndex, casting_id: str, year: int | None) -> bool:
+    return year is None or any(
+        abs(release.year - year) <= MAX_YEARS_FROM_COPYRIGHT_TO_RELEASE
+        for release in index.releases_by_casting_id[casting_id]
+    )
 
 
 def _score_copyright_year(index: CatalogIndex, release: Release, year: int | None) -> float:

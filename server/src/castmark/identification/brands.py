@@ -30,13 +30,15 @@ _OTHER_BRAND_PATTERN = re.compile(
     r"|\d/(?:102|120|125)\b"
 )
 # Hot Wheels bases show no scale (1:64) and no Matchbox model number (MB667).
-_OTHER_BASE_PATTERN = re.compile(r"\b1 ?[:/] ?[4-9]\d\b|\bMB ?\d{3,4}\b")
+_OTHER_BASE_PATTERN = re.compile(r"(?<!\d)1 ?[:/] ?[4-9]\d\b|\bMB ?\d{3,4}\b")
 
 _LOGO_KEY = create_match_key("Hot Wheels")
 _OWN_MARK_KEYS = [_LOGO_KEY, create_match_key("Mattel"), create_match_key("Malaysia")]
 _OWN_MARK_PATTERN = re.compile(r"^HW |\d/(?:250|365)\b|\b118\d ?MJ")
 
 OTHER_BRAND_MIN_RATIO = 84
+# Matchbox bases name Mattel too, and their embossed logo is often misread (MAYCHBO).
+MATCHBOX_BASE_MIN_RATIO = 78
 OWN_MARK_MIN_RATIO = 78
 LOGO_MIN_RATIO = 70
 
@@ -50,7 +52,11 @@ def shows_other_brand(lines: Iterable[TextLine]) -> bool:
 
 
 def shows_other_brand_base(lines: Sequence[TextLine]) -> bool:
-    return shows_other_brand(lines) or any(_OTHER_BASE_PATTERN.search(line.text) for line in lines)
+    return shows_other_brand(lines) or any(
+        _OTHER_BASE_PATTERN.search(line.text)
+        or _contains_key(line, [create_match_key("Matchbox")], MATCHBOX_BASE_MIN_RATIO)
+        for line in lines
+    )
 
 
 def shows_hot_wheels_mark(lines: Iterable[TextLine]) -> bool:

@@ -3,7 +3,6 @@
 import re
 from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
-from functools import cache
 
 from rapidfuzz.distance import Indel, Levenshtein
 
@@ -14,9 +13,9 @@ from castmark.identification.brands import shows_hot_wheels_mark, shows_other_br
 from castmark.identification.names import (
     NameIndex,
     NameMatch,
-    create_match_key,
     is_boilerplate,
     list_phrases,
+    list_series_keys,
 )
 from castmark.identification.text_line import TextLine
 
@@ -30,17 +29,19 @@ YEAR_SCORE = 1.5
 PREMIUM_SCORE = 2
 COLOR_SCORE = 1.4
 
-# A front has less text.
-MIN_BACK_CHARACTER_COUNT = 220
+# A front has few lines of this length, and a back has paragraphs of them.
+MIN_PROSE_LINE_LENGTH = 20
+MIN_BACK_PROSE_LENGTH = 150
 # A smaller total is that of a series, not of a year's collector numbers.
 MIN_COLLECTOR_TOTAL = 50
 LAST_YEAR_WITHOUT_TOTAL = 2010
+# No card up to that year prints one of these.
+MODERN_TOTALS = {"244", "247", "250", "365"}
 FIRST_YEAR_WITH_CAR_ABOVE_NAME = 2013
 # Shorter series names are makes (Porsche, Honda), which also appear on the cars.
 MIN_SERIES_KEY_LENGTH = 8
 MIN_SERIES_SIMILARITY = 0.8
 
-_SERIES_SEPARATOR_PATTERN = re.compile(r":| - |\d+/\d+")
 _PREMIUM_PATTERN = re.compile(r"PREMIU|REAL ?RIDERS|METAL ?/ ?METAL")
 
 
@@ -61,6 +62,7 @@ class CardEvidence:
 def collect_card_evidence(names: NameIndex, lines: Sequence[TextLine]) -> CardEvidence:
     texts = [line.text for line in lines]
     phrases = list(list_phrases(lines))
+    prose_length = sum(len(text) for text in set(texts) if len(text) >= MIN_PROSE_LINE_LENGTH)
     return CardEvidence(
         name_by_casting_id=names.match_phrases(phrases),
         toy_numbers=list(codes.find_toy_numbers(lines)),
@@ -68,7 +70,7 @@ def collect_card_evidence(names: NameIndex, lines: Sequence[TextLine]) -> CardEv
         bare_numbers={number for text in texts for number in codes.find_bare_numbers(text)},
         years={year for text in texts for year in codes.find_years(text)},
         phrase_keys={phrase.key for phrase in phrases if not is_boilerplate(phrase.key)},
-        is_back=sum(map(len, set(texts))) >= MIN_BACK_CHARACTER_COUNT,
+        is_back=prose_length >= MIN_BACK_PROSE_LENGTH,
         is_premium=any(_PREMIUM_PATTERN.search(text) for text in texts),
         has_hot_wheels_mark=shows_hot_wheels_mark(lines),
         has_other_brand=shows_other_brand(lines),
@@ -101,7 +103,7 @@ def score_collector_number(release: Release, evidence: CardEvidence) -> float:
     }
     if total_text in totals:
         return COLLECTOR_NUMBER_SCORE
-    is_read = bool(totals) or int(number_text) in evidence.bare_numbers
+    is_read = bool(totals - MODERN_TOTALS) or int(number_text) in evidence.bare_numbers
     if is_read and release.year <= LAST_YEAR_WITHOUT_TOTAL:
         return COLLECTOR_NUMBER_WITHOUT_TOTAL_SCORE
     return 0
@@ -112,19 +114,22 @@ def measure_series_similarity(release: Release, evidence: CardEvidence) -> float
     return max(
         (
             Indel.normalized_similarity(key, phrase_key, score_cutoff=MIN_SERIES_SIMILARITY)
-            for key in _list_series_keys(release.series or "")
+            for key in list_series_keys(release.series or "")
+            if len(key) >= MIN_SERIES_KEY_LENGTH or key.startswith("hw")
             for phrase_key in evidence.phrase_keys
         ),
         default=0,
     )
 
 
-@cache
-def _list_series_keys(series: str) -> list[str]:
-    """A card prints "HW Race: Track Aces 3/10" as the whole name or as either of its parts."""
-    parts = _SERIES_SEPARATOR_PATTERN.split(series)
-    keys = {create_match_key(text) for text in (*parts, " ".join(parts))}
-    return [key for key in keys if len(key) >= MIN_SERIES_KEY_LENGTH or key.startswith("hw")]
+def supports_release(release: Release, evidence: CardEvidence) -> bool:
+    """Return whether any number or series in `evidence` agrees with `release`."""
+    return bool(
+        score_collector_number(release, evidence)
+        or _has_similar_toy_number(release, evidence)
+        or _has_series_position(release, evidence)
+        or measure_series_similarity(release, evidence)
+    )
 
 
 def _has_series_position(release: Release, evidence: CardEvidence) -> bool:
@@ -133,7 +138,7 @@ def _has_series_position(release: Release, evidence: CardEvidence) -> bool:
 
 def _has_similar_toy_number(release: Release, evidence: CardEvidence) -> bool:
     return any(
-        Levenshtein.distance(reading.toy_number, release.toy_number or "") <= 1
+        Levenshtein.distance(reading.toy_number, release.toy_number or "")
+        <= (1 if reading.has_suffix else 0)
         for reading in evidence.toy_numbers
-        if reading.has_suffix
     )

@@ -7,15 +7,16 @@ from rapidfuzz.distance import Levenshtein
 from castmark.catalog.schemas import Release
 from castmark.catalog.types import ColorFamily
 from castmark.identification.card_evidence import (
-    COLLECTOR_NUMBER_SCORE,
     CardEvidence,
     measure_series_similarity,
     score_collector_number,
     score_release,
+    supports_release,
 )
 from castmark.identification.catalog_index import CatalogIndex
 from castmark.identification.codes import ToyNumberReading
 from castmark.identification.matches import Match, select_best_castings, sort_matches
+from castmark.identification.names import CLOSE_SIMILARITY, EXACT_SIMILARITY
 
 # Nearly every toy number has a valid neighbor one character away, so these limits apply to the
 # least certain character.
@@ -26,8 +27,6 @@ MAX_PACK_CASTING_COUNT = 10
 # Printed on every mainline card. The catalog also lists L2593 as the toy number of one release.
 MAINLINE_ASSORTMENT_NUMBERS = ("L2593", "C4982")
 
-CLOSE_SIMILARITY = 0.8
-EXACT_SIMILARITY = 0.92
 # Shorter names (Mario, Taxi) also occur in card art and on the cars themselves.
 MIN_DISTINCT_NAME_LENGTH = 6
 MIN_LONG_NAME_LENGTH = 9
@@ -41,12 +40,17 @@ def rank_card(
     has_toy_number = any(is_conclusive(index, reading) for reading in evidence.toy_numbers)
     if evidence.has_other_brand and not has_toy_number:
         return []
-    if numbered_releases := _find_numbered_releases(index, evidence):
-        return _rank_numbered_releases(index, numbered_releases, evidence, color_weights)
     casting_ids = _list_named_castings(index, evidence)
+    if numbered_releases := _find_numbered_releases(index, evidence, casting_ids):
+        return _rank_numbered_releases(index, numbered_releases, evidence, color_weights)
     names = [evidence.name_by_casting_id[casting_id] for casting_id in casting_ids]
     if all(name.similarity < EXACT_SIMILARITY for name in names):
-        casting_ids += _list_numbered_castings(index, evidence)
+        # The blister's edge can hide the name.
+        casting_ids += [
+            release.casting_id
+            for release in _find_releases_by_collector_number(index, evidence)
+            if measure_series_similarity(release, evidence)
+        ]
     matches = [
         _match_release(release, evidence, color_weights)
         for casting_id in casting_ids
@@ -79,12 +83,13 @@ def _count_castings(index: CatalogIndex, reading: ToyNumberReading) -> int:
     return len({release.casting_id for release in releases})
 
 
-def _find_numbered_releases(index: CatalogIndex, evidence: CardEvidence) -> list[Release]:
+def _find_numbered_releases(
+    index: CatalogIndex, evidence: CardEvidence, named_casting_ids: list[str]
+) -> list[Release]:
     """Return the releases of the most credible toy number, or none."""
     readings = sorted(
         evidence.toy_numbers, key=lambda reading: (-reading.has_suffix, -reading.confidence)
     )
-    named_casting_ids = _list_named_castings(index, evidence)
     is_suffix_optional = evidence.has_hot_wheels_mark and not named_casting_ids
     for reading in readings:
         releases = index.releases_by_toy_number.get(reading.toy_number, [])
@@ -138,22 +143,26 @@ def _match_release(
     )
 
 
-def _list_numbered_castings(index: CatalogIndex, evidence: CardEvidence) -> list[str]:
-    """Find castings by collector number and series, because the blister's edge can hide a name."""
+def _find_releases_by_collector_number(
+    index: CatalogIndex, evidence: CardEvidence
+) -> list[Release]:
     return [
-        release.casting_id
+        release
         for fraction in sorted(evidence.fractions)
         for release in index.releases_by_collector_number.get(fraction, [])
         if score_collector_number(release, evidence)
-        and measure_series_similarity(release, evidence)
     ]
 
 
 def _list_named_castings(index: CatalogIndex, evidence: CardEvidence) -> list[str]:
+    """A collector number with its total confirms even a weak match of the name."""
+    confirmed_ids = {
+        release.casting_id for release in _find_releases_by_collector_number(index, evidence)
+    }
     return [
         casting_id
         for casting_id in evidence.name_by_casting_id
-        if _is_credible_name(index, casting_id, evidence)
+        if casting_id in confirmed_ids or _is_credible_name(index, casting_id, evidence)
     ]
 
 
@@ -161,15 +170,12 @@ def _is_credible_name(index: CatalogIndex, casting_id: str, evidence: CardEviden
     """Require a closer and longer name, the less the rest of the card supports the casting."""
     name = evidence.name_by_casting_id[casting_id]
     releases = index.releases_by_casting_id[casting_id]
-    collector_score = max(score_collector_number(release, evidence) for release in releases)
-    if collector_score == COLLECTOR_NUMBER_SCORE:
-        return True
-    if name.similarity < CLOSE_SIMILARITY:
+    if name.similarity < CLOSE_SIMILARITY or name.is_ambiguous:
         return False
     is_exact = name.similarity >= EXACT_SIMILARITY
     is_long = name.name_length >= MIN_LONG_NAME_LENGTH
     is_distinct = name.name_length >= MIN_DISTINCT_NAME_LENGTH
-    if collector_score or any(measure_series_similarity(release, evidence) for release in releases):
+    if any(supports_release(release, evidence) for release in releases):
         return is_exact or is_distinct
     if evidence.has_hot_wheels_mark:
         return is_long or (is_exact and is_distinct)

@@ -47,5 +47,5 @@ def build_catalog_index(catalog: CatalogDelta) -> CatalogIndex:
         releases_by_toy_number=dict(releases_by_toy_number),
         releases_by_collector_number=dict(releases_by_collector_number),
         casting_ids_by_casting_number=dict(casting_ids_by_casting_number),
-        names=NameIndex(castings),
+        names=NameIndex(castings, catalog.releases),
     )

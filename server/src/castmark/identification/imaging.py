@@ -11,6 +11,12 @@ cv2.setNumThreads(0)
 
 MAX_EXPOSURE_GAIN = 6
 OBJECT_SEARCH_LONG_SIDE = 400
+ORIENTATION_LONG_SIDE = 640
+# Letters, unlike the few strong edges of an outline, still dominate after clipping to this.
+MAX_STROKE_CONTRAST = 40
+TEXT_ROW_WINDOW = (31, 1)
+# Most photos are upright, so they count as sideways only by a clear margin.
+MIN_SIDEWAYS_RATIO = 2
 
 
 def resize_image(image: MatLike, scale: float) -> MatLike:
@@ -24,7 +30,8 @@ def resize_image(image: MatLike, scale: float) -> MatLike:
 
 def crop_box(image: MatLike, box: Box, scale: float) -> MatLike:
     """Return the content of `box`, multiplied in size by `scale` and rotated to be level."""
-    warp_scale = max(1, scale)
+    # A reduction is sampled at up to twice its size and then averaged, which limits aliasing.
+    warp_scale = max(scale, min(1, 2 * scale))
     width, height = (max(1, round(side * warp_scale)) for side in (box.width, box.height))
     transform = cv2.getRotationMatrix2D((box.center_x, box.center_y), box.angle, warp_scale)
     transform[0, 2] += width / 2 - box.center_x
@@ -36,13 +43,27 @@ def crop_box(image: MatLike, box: Box, scale: float) -> MatLike:
         flags=cv2.INTER_CUBIC if scale > 1 else cv2.INTER_LINEAR,
         borderMode=cv2.BORDER_REPLICATE,
     )
-    return crop if scale >= 1 else resize_image(crop, scale)
+    return crop if scale >= 1 else resize_image(crop, scale / warp_scale)
 
 
 def correct_exposure(image: MatLike) -> MatLike:
     """Brighten `image` until its highlights are white."""
     highlight_level = float(np.percentile(image[::16, ::16].astype(np.uint8), 99))
     return cv2.convertScaleAbs(image, alpha=min(MAX_EXPOSURE_GAIN, 255 / max(1, highlight_level)))
+
+
+def has_sideways_text(image: MatLike) -> bool:
+    """Estimate, without a model, whether most text lines of `image` are vertical."""
+    scale = ORIENTATION_LONG_SIDE / max(image.shape)
+    gray = resize_image(cv2.cvtColor(image, cv2.COLOR_BGR2GRAY), scale)
+    return _score_text_rows(cv2.transpose(gray)) > MIN_SIDEWAYS_RATIO * _score_text_rows(gray)
+
+
+def _score_text_rows(gray: MatLike) -> float:
+    """The density of vertical strokes changes abruptly at the top and bottom of a text line."""
+    strokes = np.minimum(np.abs(cv2.Sobel(gray, cv2.CV_32F, 1, 0, ksize=1)), MAX_STROKE_CONTRAST)
+    density_changes = np.diff(cv2.blur(strokes, TEXT_ROW_WINDOW), axis=0)
+    return float(np.square(np.square(density_changes)).sum())
 
 
 def normalize_local_contrast(image: MatLike) -> MatLike:

@@ -4,18 +4,21 @@ import re
 from collections import defaultdict
 from collections.abc import Iterable, Iterator, Sequence
 from dataclasses import dataclass
+from functools import cache
 from itertools import combinations, permutations
 
 from rapidfuzz import process
 from rapidfuzz.distance import Indel
 
-from castmark.catalog.schemas import Casting
+from castmark.catalog.schemas import Casting, Release
 from castmark.catalog.text import normalize_name
 from castmark.identification.geometry import Box
 from castmark.identification.text_line import TextLine
 
 # A match this weak counts only together with a number.
 MIN_SIMILARITY = 0.6
+CLOSE_SIMILARITY = 0.8
+EXACT_SIMILARITY = 0.92
 MIN_LINE_CONFIDENCE = 0.7
 MIN_PHRASE_LENGTH = 3
 # A name within a longer line must be this long and this share of it. Prose contains short names.
@@ -27,11 +30,12 @@ EDIT_PENALTY = 1.2
 UNUSED_CHARACTER_PENALTY = 0.3
 ALIAS_PENALTY = 0.5
 
-# Text on every card or base. Each resembles some casting's name: HOT WHEELS and Bot Wheels.
+# Text on many cards or bases. Each resembles some casting's name: HOT WHEELS and Bot Wheels.
 _BOILERPLATE = (
     "HOT WHEELS",
     "WHEELS",
     "MATTEL",
+    "MATCHBOX",
     "GUARANTEED",
     "FOR LIFE",
     "SHOWDOWN",
@@ -42,8 +46,11 @@ _BOILERPLATE = (
     "TREASURE HUNT",
 )
 BOILERPLATE_SIMILARITY = 0.8
+# A series with fewer castings is often named after one of them.
+MIN_SERIES_CASTING_COUNT = 4
 
 _CONFUSABLE_CHARACTERS = str.maketrans("oil", "011", " ")
+_SERIES_SEPARATOR_PATTERN = re.compile(r":| - |\d+/\d+|#\d+")
 # The wiki tells castings of the same name apart with a suffix: "Cool-One (1976)".
 _QUALIFIER_PATTERN = re.compile(r"\s*\([^()]*\)$")
 _CENTURY_PATTERN = re.compile(r"^(?:19|20)(?=\d\d )")
@@ -58,6 +65,8 @@ class NameMatch:
     score: float
     similarity: float
     name_length: int
+    # The phrase more likely names a series (Street Beasts) or another casting.
+    is_ambiguous: bool
     box: Box
 
 
@@ -76,8 +85,15 @@ def create_match_key(text: str) -> str:
 _BOILERPLATE_KEYS = [create_match_key(text) for text in _BOILERPLATE]
 
 
+@cache
+def list_series_keys(series: str) -> list[str]:
+    """A card prints "HW Race: Track Aces 3/10" as the whole name or as either of its parts."""
+    parts = _SERIES_SEPARATOR_PATTERN.split(series)
+    return list({create_match_key(text) for text in (*parts, " ".join(parts))})
+
+
 class NameIndex:
-    def __init__(self, castings: Iterable[Casting]) -> None:
+    def __init__(self, castings: Iterable[Casting], releases: Iterable[Release]) -> None:
         self._penalties_by_key: dict[str, dict[str, float]] = defaultdict(dict)
         for casting in castings:
             aliases = [*casting.aliases, _MAKE_PATTERN.sub("", casting.name)]
@@ -86,21 +102,35 @@ class NameIndex:
                 for spelling in (name, _QUALIFIER_PATTERN.sub("", name)):
                     self._penalties_by_key[create_match_key(spelling)][casting.id] = penalty
         self._keys = list(self._penalties_by_key)
+        self._series_keys = _list_shared_series_keys(releases)
 
     def match_phrases(self, phrases: Iterable[Phrase]) -> dict[str, NameMatch]:
         """Return the best match of each casting whose name resembles a phrase, by casting id."""
         matches: dict[str, NameMatch] = {}
         for phrase in phrases:
-            for key, similarity in self._find_similar_keys(phrase.key):
-                for casting_id, penalty in self._penalties_by_key[key].items():
-                    score = _score_phrase(phrase, key, similarity) - penalty
-                    if casting_id not in matches or score > matches[casting_id].score:
-                        matches[casting_id] = NameMatch(score, similarity, len(key), phrase.box)
+            for casting_id, match in self._match_phrase(phrase):
+                best = matches.setdefault(casting_id, match)
+                if (match.score, match.similarity) > (best.score, best.similarity):
+                    matches[casting_id] = match
         return matches
+
+    def _match_phrase(self, phrase: Phrase) -> Iterator[tuple[str, NameMatch]]:
+        series_similarity = _measure_best_similarity(phrase.key, self._series_keys)
+        has_exact_key = phrase.key in self._penalties_by_key
+        for key, similarity in self._find_similar_keys(phrase.key):
+            is_series = series_similarity >= similarity
+            is_other_casting = has_exact_key and key != phrase.key
+            # Any other name on the card outranks one that can be its series (Batman).
+            score = 0 if is_series else _score_phrase(phrase, key, similarity)
+            for casting_id, penalty in self._penalties_by_key[key].items():
+                is_own_name = key == phrase.key and penalty == 0
+                is_ambiguous = is_other_casting or (is_series and not is_own_name)
+                match = NameMatch(score - penalty, similarity, len(key), is_ambiguous, phrase.box)
+                yield casting_id, match
 
     def _find_similar_keys(self, query: str) -> list[tuple[str, float]]:
         """Return the keys that resemble `query` more than any boilerplate does."""
-        boilerplate_similarity = _measure_boilerplate_similarity(query)
+        boilerplate_similarity = _measure_best_similarity(query, _BOILERPLATE_KEYS)
         results = process.extract(
             query,
             self._keys,
@@ -112,11 +142,21 @@ class NameIndex:
 
 
 def is_boilerplate(key: str) -> bool:
-    return _measure_boilerplate_similarity(key) >= BOILERPLATE_SIMILARITY
+    return _measure_best_similarity(key, _BOILERPLATE_KEYS) >= BOILERPLATE_SIMILARITY
 
 
-def _measure_boilerplate_similarity(key: str) -> float:
-    return max(Indel.normalized_similarity(key, other_key) for other_key in _BOILERPLATE_KEYS)
+def _measure_best_similarity(query: str, keys: Sequence[str]) -> float:
+    result = process.extractOne(query, keys, scorer=Indel.normalized_similarity)
+    return result[1] if result else 0
+
+
+def _list_shared_series_keys(releases: Iterable[Release]) -> list[str]:
+    casting_ids_by_key = defaultdict(set)
+    for release in releases:
+        for key in list_series_keys(release.series or ""):
+            casting_ids_by_key[key].add(release.casting_id)
+            casting_ids_by_key[key.removeprefix("hw")].add(release.casting_id)
+    return [key for key, ids in casting_ids_by_key.items() if len(ids) >= MIN_SERIES_CASTING_COUNT]
 
 
 def _score_phrase(phrase: Phrase, key: str, similarity: float) -> float:

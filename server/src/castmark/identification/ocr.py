@@ -1,5 +1,6 @@
 """Text detection and recognition as separate steps, on the models in the rapidocr wheel."""
 
+import re
 from functools import cache
 from typing import Literal, cast
 
@@ -17,7 +18,8 @@ from castmark.identification.text_line import TextLine
 
 MIN_DETECTOR_SIDE = 32
 RECOGNIZER_HEIGHT = 48
-TRADEMARK_SIGNS = "®™°"
+# Trademark signs, and ideographs: the model reads artwork as them, and they transliterate to words.
+_IGNORED_CHARACTER_PATTERN = re.compile(r"[®™°\u3400-\u9fff]")
 
 
 class OcrEngine:
@@ -49,7 +51,7 @@ class OcrEngine:
         characters = [
             (ascii_character, confidence)
             for character, confidence in zip("".join(output.txts or ()), confidences, strict=False)
-            if character not in TRADEMARK_SIGNS
+            if not _IGNORED_CHARACTER_PATTERN.match(character)
             for ascii_character in anyascii(character).upper()
         ]
         return TextLine(

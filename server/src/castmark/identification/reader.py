@@ -1,5 +1,6 @@
 """Incremental OCR of one photo under a deadline."""
 
+import time
 from collections.abc import Callable, Iterable, Iterator
 from dataclasses import replace
 
@@ -17,6 +18,9 @@ from castmark.identification.text_line import TextLine
 UPRIGHT_CONFIDENCE = 0.9
 # A line with this confidence in every character is not read again by a later pass.
 FINAL_CONFIDENCE = 0.9
+# Names match approximately, so this mean suffices for a line that is longer than any code.
+FINAL_MEAN_CONFIDENCE = 0.95
+MAX_CODE_LENGTH = 14
 MIN_CONFIDENCE = 0.5
 MAX_MAGNIFICATION = 3
 # Only legal text has longer lines, and it would take most of a card back's time.
@@ -40,15 +44,21 @@ class PhotoReader:
         self._ocr = ocr
         self._mode: ScanMode = mode
         self._deadline = deadline
+        self._detection_seconds_per_pixel = 0.0
 
     def detect_boxes(
         self, region: Box, pixel_count: int, enhance: Callable[[MatLike], MatLike] | None = None
     ) -> list[Box]:
         """Locate the lines in `region`, resized to `pixel_count`, from its top to its bottom."""
-        if self._deadline.has_expired():
+        # A model call cannot be interrupted, and on a busy host the largest takes seconds.
+        expected_seconds = pixel_count * self._detection_seconds_per_pixel
+        if expected_seconds >= self._deadline.get_remaining_seconds():
             return []
+        start_time = time.monotonic()
         scale = min(MAX_MAGNIFICATION, (pixel_count / (region.width * region.height)) ** 0.5)
         crop = crop_box(self.image, region, scale)
+        boxes = self._ocr.detect_boxes(enhance(crop) if enhance else crop, self._mode)
+        self._detection_seconds_per_pixel = (time.monotonic() - start_time) / pixel_count
         return [
             region.convert_from_local(
                 Box(
@@ -59,7 +69,7 @@ class PhotoReader:
                     box.angle,
                 )
             )
-            for box in self._ocr.detect_boxes(enhance(crop) if enhance else crop, self._mode)
+            for box in boxes
         ]
 
     def find_reading_angle(self, boxes: list[Box]) -> float | None:
@@ -89,18 +99,22 @@ class PhotoReader:
     def _read_best_direction(self, directions: list[Box]) -> TextLine:
         best_line = TextLine("", (), directions[0])
         for box in directions:
-            if _is_upright(best_line) or self._deadline.has_expired():
+            if _is_upright(best_line) or self._deadline.get_remaining_seconds() <= 0:
                 break
             line = self._ocr.recognize_line(self.image, box)
             best_line = max(best_line, line, key=lambda candidate: candidate.confidence)
         return best_line
 
     def _is_already_read(self, box: Box) -> bool:
-        return any(
-            line.box.covers_line(box)
-            for line in self.lines
-            if min(line.character_confidences) >= FINAL_CONFIDENCE or is_hot_wheels_logo(line)
-        )
+        return any(line.box.covers_line(box) and _is_final(line) for line in self.lines)
+
+
+def _is_final(line: TextLine) -> bool:
+    return (
+        min(line.character_confidences) >= FINAL_CONFIDENCE
+        or (len(line.text) > MAX_CODE_LENGTH and line.confidence >= FINAL_MEAN_CONFIDENCE)
+        or is_hot_wheels_logo(line)
+    )
 
 
 def _is_upright(line: TextLine) -> bool:

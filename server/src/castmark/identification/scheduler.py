@@ -21,8 +21,8 @@ class OverloadError(Exception):
 class Deadline:
     monotonic_time: float
 
-    def has_expired(self) -> bool:
-        return time.monotonic() >= self.monotonic_time
+    def get_remaining_seconds(self) -> float:
+        return self.monotonic_time - time.monotonic()
 
 
 class ScanScheduler:
