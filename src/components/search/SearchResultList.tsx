@@ -35,6 +35,9 @@ export function SearchResultList({
 
   return (
     <FlashList
+      // FlashList throws when a pending layout event has an index beyond
+      // shortened data. Remounting discards those events.
+      key={results.totalCount}
       ref={listRef}
       testID="search-results"
       data={results.releases}
