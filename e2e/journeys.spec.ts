@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 
 import { expectText, pressControl, test } from './support/app';
 import { getField, getRow } from './support/garage';
-import { enterSearchText, getResultRows } from './support/search';
+import { getResultRows } from './support/search';
 import { answerQuestions } from './support/superCheck';
 
 // On the smallest screen, content is most likely to be covered or out of view.
@@ -56,7 +56,8 @@ test('a reseller searches a release and buys Pro for its sales and history', asy
 }) => {
   await page.goto('/');
   await pressControl(page, 'Type a number or name');
-  await enterSearchText(page, 'HKL08');
+  await expect(getField(page, 'Search the catalog')).toBeFocused();
+  await page.keyboard.type('HKL08');
   await getResultRows(page).first().click();
 
   await pressControl(page, /^All sales/);

@@ -60,7 +60,7 @@ test('search of one casting at the quota limit', async ({ page }) => {
     name: '2013 Hot Wheels Chevy Camaro Special Edition',
   };
   await setUsedCount(page, 5);
-  await openScreen(page, 'Search', { params: { casting } });
+  await openScreen(page, 'Search', { params: { filters: { casting } } });
   await getResultRows(page).first().waitFor();
   await captureScreen(page, 'search-casting');
 });

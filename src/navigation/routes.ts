@@ -7,10 +7,12 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { IdentificationSource } from '../domain/quota';
 import type { Condition } from '../domain/sale';
+import type { SearchFilters } from '../domain/searchFilters';
 
 export type TabRoutes = {
   Scan: undefined;
-  Search: { casting?: { id: string; name: string } } | undefined;
+  /** `filters` replaces the previous search, including its text. */
+  Search: { filters?: SearchFilters } | undefined;
   PegCheck: undefined;
   ChaseLists: undefined;
   Garage: undefined;

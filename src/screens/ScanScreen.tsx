@@ -31,7 +31,10 @@ export function ScanScreen({
   const isOnline = useIsOnline();
   const controller = useCameraController();
   const { state, startScan, resetScan } = useScan(controller);
-  const identifyRelease = useIdentifyRelease('scan');
+  const identifyRelease = useIdentifyRelease(
+    'scan',
+    SCAN_MODES[mode].condition,
+  );
   // Both rectangles have the screen's origin, which is also the viewfinder's.
   const [viewRect, onViewLayout] = useLayoutRect();
   const [guideArea, onGuideAreaLayout] = useLayoutRect();
@@ -50,11 +53,11 @@ export function ScanScreen({
   }
 
   function openSearch(): void {
-    navigation.navigate('Search');
+    navigation.navigate('Search', { filters: {} });
   }
 
   function searchCasting({ castingId: id, castingName: name }: Release): void {
-    navigation.navigate('Search', { casting: { id, name } });
+    navigation.navigate('Search', { filters: { casting: { id, name } } });
   }
 
   if (!controller.isAvailable) {

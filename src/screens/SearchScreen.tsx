@@ -1,6 +1,11 @@
 import Columns3 from 'lucide-react-native/icons/columns-3';
-import { useEffect, useState, type ReactElement } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import {
+  KeyboardAvoidingView,
+  StyleSheet,
+  View,
+  type TextInput,
+} from 'react-native';
 
 import { Chip } from '../components/common/Chip';
 import { SearchField } from '../components/common/SearchField';
@@ -30,16 +35,20 @@ export function SearchScreen({
   const identifyRelease = useIdentifyRelease('search');
   const selection = useCompareSelection();
   const { selectedReleases, cancelSelection } = selection;
+  const searchFieldRef = useRef<TextInput>(null);
 
-  const casting = route.params?.casting;
+  const routeFilters = route.params?.filters;
   useEffect(() => {
-    if (casting) {
-      setRequest({ text: '', filters: { casting } });
+    if (routeFilters) {
+      setRequest({ text: '', filters: routeFilters });
       cancelSelection();
-      // Clearing the parameter lets the same casting arrive again.
-      navigation.setParams({ casting: undefined });
+      if (!routeFilters.casting) {
+        searchFieldRef.current?.focus();
+      }
+      // Clearing the parameter lets the same filters arrive again.
+      navigation.setParams({ filters: undefined });
     }
-  }, [cancelSelection, casting, navigation]);
+  }, [cancelSelection, navigation, routeFilters]);
 
   function updateRequest(changes: Partial<SearchRequest>): void {
     setRequest(current => ({ ...current, ...changes }));
@@ -92,6 +101,7 @@ export function SearchScreen({
     <TabScreen title="Search" headerActions={headerAction}>
       <View style={styles.controls}>
         <SearchField
+          ref={searchFieldRef}
           label="Search the catalog"
           placeholder="Toy number or casting name"
           value={request.text}

@@ -1,6 +1,6 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
 import { colors, fonts, radii, sizes, spacing } from '../../constants/theme';
@@ -10,6 +10,7 @@ import { Touchable } from './Touchable';
 const MAX_QUERY_LENGTH = 80;
 
 interface SearchFieldProps {
+  ref?: Ref<TextInput>;
   label: string;
   placeholder: string;
   value: string;
@@ -17,6 +18,7 @@ interface SearchFieldProps {
 }
 
 export function SearchField({
+  ref,
   label,
   placeholder,
   value,
@@ -27,6 +29,7 @@ export function SearchField({
       <Search size={sizes.icon} color={colors.textSecondary} />
       <TextInput
         {...TEXT_INPUT_PROPS}
+        ref={ref}
         aria-label={label}
         placeholder={placeholder}
         value={value}

@@ -3,6 +3,7 @@ import {
   type Rect,
   type Size,
 } from '../../domain/geometry';
+import type { Condition } from '../../domain/sale';
 import type { ScanMode } from '../../domain/suggestion';
 import type { CaptureOptions } from '../../services/types/camera';
 
@@ -10,6 +11,7 @@ import type { CaptureOptions } from '../../services/types/camera';
 const MAX_PHOTO_DIMENSION = 2000;
 
 interface ScanModeSettings {
+  condition: Condition;
   guideAspectRatio: number;
   instruction: string;
   hint: string;
@@ -18,6 +20,7 @@ interface ScanModeSettings {
 
 export const SCAN_MODES: Record<ScanMode, ScanModeSettings> = {
   card: {
+    condition: 'carded',
     guideAspectRatio: 0.75,
     instruction: 'Show the back of the card.',
     hint: 'The toy number is near the top edge.',
@@ -25,6 +28,7 @@ export const SCAN_MODES: Record<ScanMode, ScanModeSettings> = {
       'Fill the frame with the back of the card, and keep glare off the toy number near the top.',
   },
   base: {
+    condition: 'loose',
     guideAspectRatio: 1.9,
     instruction: 'Fill the frame with the base.',
     hint: 'Light it from the side. Tap to focus.',

@@ -87,6 +87,16 @@ describe('suggestions', () => {
   });
 });
 
+test('typing a number discards the search for the previous car', async () => {
+  await scanCard();
+  await pressControl(/^Not here/);
+  await pressControl('Scan', 'tab');
+
+  await pressControl('Type a number or name');
+
+  expect(screen.getByText('Try a search')).toBeOnTheScreen();
+});
+
 describe('a best match that the catalog lacks', () => {
   const identifyPhoto = mockSuggestions('toyNumber', ['JXX01', 'HKG87']);
 

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressControl } from '../../../dev/testing/renderApp';
+import { pressControl, renderApp } from '../../../dev/testing/renderApp';
 import {
   answerQuestions,
   renderSuperCheck,
@@ -9,6 +9,35 @@ import {
 function getLooseOption() {
   return screen.getByRole('radio', { name: 'Loose' });
 }
+
+describe('after a scan of a loose base', () => {
+  async function chooseSuggestion(usedCount = 0) {
+    await renderApp('Scan', { usedCount });
+    await pressControl('Loose base', 'radio');
+    await pressControl('Take photo');
+    await pressControl(/HKL08/);
+  }
+
+  test.each(['Add to garage', 'Check Super'])(
+    '%s starts with Loose',
+    async label => {
+      await chooseSuggestion();
+
+      await pressControl(label);
+
+      expect(getLooseOption()).toBeChecked();
+    },
+  );
+
+  test('a purchase at the quota limit keeps the condition', async () => {
+    await chooseSuggestion(5);
+    await pressControl(/^Continue/);
+
+    await pressControl('Add to garage');
+
+    expect(getLooseOption()).toBeChecked();
+  });
+});
 
 describe('after the Super Check of a loose car', () => {
   beforeEach(async () => {

@@ -229,7 +229,9 @@ describe('with a cache', () => {
 
   test('reopening offline within the stale time shows the cached time', async () => {
     const { scenario } = await renderApp('Search', {
-      params: { casting: { id: 'Sample Coupe', name: 'Sample Coupe' } },
+      params: {
+        filters: { casting: { id: 'Sample Coupe', name: 'Sample Coupe' } },
+      },
     });
     await pressControl(/HKG12/);
     await pressControl('Back');
