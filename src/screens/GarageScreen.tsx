@@ -76,6 +76,9 @@ export function GarageScreen(): ReactElement {
     }
     return (
       <GarageList
+        // Remounts when the filter shortens the list, as `SearchResultList` does.
+        // A deletion leaves this difference, and so the scroll offset, unchanged.
+        key={list.data.totalCarCount - list.data.matchingCarCount}
         request={request}
         entries={list.data.entries}
         showsWorth={isPro}
