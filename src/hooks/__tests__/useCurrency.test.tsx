@@ -1,8 +1,12 @@
-import { focusManager, QueryClientProvider } from '@tanstack/react-query';
+import { QueryClientProvider } from '@tanstack/react-query';
 import { act, renderHook } from '@testing-library/react-native';
 import { millisecondsInDay } from 'date-fns/constants';
 
-import { advanceTime, flushUpdates } from '../../../dev/testing/renderApp';
+import {
+  advanceTime,
+  flushUpdates,
+  returnToForeground,
+} from '../../../dev/testing/renderApp';
 import { createTestServices } from '../../../dev/testing/testServices';
 import { ServicesContext } from '../../context/ServicesContext';
 import { prepareDatabase } from '../../services/database/prepareDatabase';
@@ -45,8 +49,7 @@ async function renderCurrencyHooks() {
 
 async function resumeNextDay() {
   await advanceTime(millisecondsInDay);
-  act(() => focusManager.onFocus());
-  await flushUpdates();
+  await returnToForeground();
 }
 
 describe('useExchangeRateSync', () => {

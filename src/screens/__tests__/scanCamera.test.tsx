@@ -2,9 +2,9 @@ import { focusManager } from '@tanstack/react-query';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import {
-  flushUpdates,
   pressControl,
   renderApp,
+  returnToForeground,
 } from '../../../dev/testing/renderApp';
 
 function reportLayouts() {
@@ -40,8 +40,7 @@ describe('permission', () => {
     await renderApp('Scan', { scenario: { permission: 'denied' } });
     await pressControl('Open Settings');
 
-    act(() => focusManager.onFocus());
-    await flushUpdates();
+    await returnToForeground();
 
     expect(screen.getByTestId('active-viewfinder')).toBeOnTheScreen();
   });
